@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import { MAX_COMPARED_COLLEGES } from './comparison';
+import { ValidationError } from './errors';
+import { MAX_NOTE_LENGTH, MAX_RATING, PROMPT_KEYS } from './prompts';
+import { CAMPUS_SETTINGS } from './schools';
+
+export const MAX_NAME_LENGTH = 120;
+
+const TOO_LONG_MESSAGE = `Use ${MAX_NAME_LENGTH} characters or fewer.`;
+
+/** SQLite's C interface ends a string at U+0000, which would drop the text after it. */
+export function removeNullCharacters(text) {
+    return text.replaceAll('\0', '');
+}
+
+const text = z.string().overwrite(removeNullCharacters);
+const id = z.guid();
+const date = z.iso.date('Choose a date.');
+const time = z.iso.time({ precision: -1 });
+const timestamp = z.iso.datetime();
+const note = text.max(MAX_NOTE_LENGTH);
+const nullableCount = z.int().nonnegative().nullable();
+
+export const schoolDetailsSchema = z.object({
+    name: text.trim().min(1, 'Enter the college’s name.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
+    city: text.trim().max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
+    state: text
+        .trim()
+        .regex(/^[a-z]{2}$/i, 'Enter the two-letter state code, like OH.')
+        .toUpperCase(),
+});
+
+export const schoolSchema = schoolDetailsSchema.extend({
+    scorecardId: nullableCount,
+    enrollment: nullableCount,
+    admissionRate: z.number().min(0).max(1).nullable(),
+    tuitionInState: nullableCount,
+    tuitionOutState: nullableCount,
+    setting: z.enum(CAMPUS_SETTINGS),
+});
+
+export const collegeSchema = schoolSchema.extend({
+    id,
+    visitDate: date,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+});
+
+export const entrySchema = z.object({
+    id,
+    collegeId: id,
+    promptKey: z.enum(PROMPT_KEYS),
+    rating: z.int().min(1).max(MAX_RATING).nullable(),
+    note,
+    updatedAt: timestamp,
+});
+
+export const photoSchema = z.object({
+    id,
+    collegeId: id,
+    promptKey: z.enum(PROMPT_KEYS).nullable(),
+    width: z.int().positive(),
+    height: z.int().positive(),
+    createdAt: timestamp,
+});
+
+export const planSchema = schoolSchema.extend({
+    id,
+    date,
+    startTime: time.nullable(),
+    note,
+    collegeId: id.nullable(),
+    createdAt: timestamp,
+});
+
+export const planFormSchema = planSchema.pick({ date: true, startTime: true, note: true }).extend({
+    school: z.object(schoolSchema.shape, 'Choose a school.'),
+});
+
+export const wishlistItemSchema = schoolSchema.extend({ id, addedAt: timestamp });
+
+export const settingsSchema = z.object({
+    eveningReminderTime: time.default('19:00'),
+    morningReminderTime: time.default('08:00'),
+    compareSelection: z.array(id).max(MAX_COMPARED_COLLEGES).default([]),
+    compareSeriesIndexes: z.record(id, z.int().min(0).lt(MAX_COMPARED_COLLEGES)).default({}),
+    appearance: z.enum(['system', 'light', 'dark']).default('system'),
+});
+
+export const DEFAULT_SETTINGS = settingsSchema.parse({});
+
+/** Returns the parsed values, or throws a ValidationError with one message a field. */
+export function parseFields(schema, values) {
+    const { data, error } = schema.safeParse(values);
+    if (!error) return data;
+    throw new ValidationError(
+        Object.fromEntries(error.issues.map(issue => [issue.path[0], issue.message])),
+    );
+}

@@ -1,0 +1,51 @@
+import { createTaskQueue } from '../lib/taskQueue';
+import { migrateDatabase } from './migrations';
+
+async function runTransaction(connection, operation) {
+    let result;
+    let operationError;
+    try {
+        await connection.withTransactionAsync(async () => {
+            try {
+                result = await operation(connection);
+            } catch (error) {
+                operationError = error;
+                throw error;
+            }
+        });
+    } catch (transactionError) {
+        // After SQLITE_FULL the transaction is already rolled back, and the library's own
+        // ROLLBACK fails with an error that would hide the cause.
+        throw operationError ?? transactionError;
+    }
+    return result;
+}
+
+/**
+ * Creates the database service: one connection, opened and migrated on first use, behind a queue.
+ * An operation receives the raw connection and must not call read or transact itself.
+ *
+ * @param {() => Promise<object>} openConnection Resolves to an expo-sqlite database.
+ */
+export function createDatabase(openConnection) {
+    const enqueueTask = createTaskQueue();
+    let connection = null;
+    let isMigrated = false;
+
+    async function getConnection() {
+        connection ??= await openConnection();
+        if (!isMigrated) {
+            await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+            await migrateDatabase(connection);
+            isMigrated = true;
+        }
+        return connection;
+    }
+
+    return {
+        open: () => enqueueTask(getConnection),
+        read: operation => enqueueTask(async () => operation(await getConnection())),
+        transact: operation =>
+            enqueueTask(async () => runTransaction(await getConnection(), operation)),
+    };
+}

@@ -1,0 +1,4 @@
+/** Creates the clock service. */
+export function createClock() {
+    return { now: () => new Date() };
+}

@@ -69,7 +69,8 @@ module.exports = [
         },
     },
     { files: ['src/theme/**'], rules: { 'no-restricted-syntax': ['error', WEB_BRANCH] } },
-    restrictImports(['App.js', 'index.js'], [], [DEVICE_LIBRARIES]),
+    restrictImports(['index.js'], [], []),
+    restrictImports(['App.js'], DATA_LAYERS, [DEVICE_LIBRARIES]),
     restrictImports(['src/navigation/**', 'src/screens/**'], DATA_LAYERS, [DEVICE_LIBRARIES]),
     restrictImports(['src/components/**'], ['screens', ...DATA_LAYERS], [DEVICE_LIBRARIES]),
     restrictImports(
@@ -83,7 +84,14 @@ module.exports = [
     restrictImports(['src/theme/**'], [...UI_LAYERS, ...DATA_LAYERS], [DEVICE_LIBRARIES]),
     restrictImports(['src/lib/**'], [...UI_LAYERS, ...DATA_LAYERS], [UI_LIBRARIES]),
     {
-        files: ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmarks/**', 'scripts/**', '**/*.config.js'],
+        files: [
+            '**/__tests__/**',
+            'test/**',
+            'e2e/**',
+            'benchmarks/**',
+            'scripts/**',
+            '**/*.config.js',
+        ],
         languageOptions: { globals: { ...globals.node, ...globals.jest } },
     },
     { files: ['dev/public/**'], languageOptions: { globals: globals.serviceworker } },

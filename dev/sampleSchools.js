@@ -65,6 +65,19 @@ const ROWS = [
     [190099, 'Colgate University', 'Hamilton', 'NY', 'rural', 3200, 0.14, 70000, 70000],
 ];
 
-const FIELDS = ["id","name","city","state","setting","enrollment","admissionRate","tuitionInState","tuitionOutState","alias"];
+const FIELDS = [
+    'id',
+    'name',
+    'city',
+    'state',
+    'setting',
+    'enrollment',
+    'admissionRate',
+    'tuitionInState',
+    'tuitionOutState',
+    'alias',
+];
 
-export const SAMPLE_SCHOOLS = ROWS.map(row => Object.fromEntries(row.map((value, index) => [FIELDS[index], value])));
+export const SAMPLE_SCHOOLS = ROWS.map(row =>
+    Object.fromEntries(row.map((value, index) => [FIELDS[index], value])),
+);

@@ -1,13 +1,10 @@
 import { discardStagedBackup } from './backupImport';
 import { removeExports } from './exportFiles';
 import { runWithFileLock } from './locks';
-import { applyPendingSettings } from './settings';
 
-/** Opens and migrates the database, and finishes an import that was interrupted after its commit. */
-export async function openJournal(services) {
-    await services.database.open();
-    // A settings fault must not keep the student from their notes.
-    await Promise.allSettled([applyPendingSettings(services)]);
+/** Opens and migrates the database, and resolves to true. A failure never resets it. */
+export async function openJournal({ database }) {
+    await database.open();
     return true;
 }
 

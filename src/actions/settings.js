@@ -28,8 +28,10 @@ export function applyPendingSettings(services) {
     });
 }
 
-export function getSettings({ settingsStore }) {
-    return settingsStore.getSettings();
+export async function getSettings(services) {
+    // If this fails, the settings stay pending and the stored ones are still usable.
+    await Promise.allSettled([applyPendingSettings(services)]);
+    return services.settingsStore.getSettings();
 }
 
 export async function updateSettings(services, changes) {

@@ -50,10 +50,26 @@ export function formatLocationAndSetting(school) {
 
 export function getFacts(school) {
     return [
-        { label: 'Undergrads', icon: 'people-outline', value: formatNumber(school.enrollment) },
-        { label: 'Accepted', icon: 'ribbon-outline', value: formatPercent(school.admissionRate) },
-        { label: 'In-state', icon: 'home-outline', value: formatDollars(school.tuitionInState) },
         {
+            key: 'enrollment',
+            label: 'Undergrads',
+            icon: 'people-outline',
+            value: formatNumber(school.enrollment),
+        },
+        {
+            key: 'admissionRate',
+            label: 'Accepted',
+            icon: 'ribbon-outline',
+            value: formatPercent(school.admissionRate),
+        },
+        {
+            key: 'tuitionInState',
+            label: 'In-state',
+            icon: 'home-outline',
+            value: formatDollars(school.tuitionInState),
+        },
+        {
+            key: 'tuitionOutState',
             label: 'Out-of-state',
             icon: 'airplane-outline',
             value: formatDollars(school.tuitionOutState),

@@ -1,0 +1,1 @@
+module.exports = { ...require('./e2e/support/baseConfig'), testDir: 'e2e', testMatch: '*.spec.js' };

@@ -1,0 +1,70 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { describeError } from '../../lib/errors';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { Notice } from '../Notice';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '../TabScreen';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
+
+/** Shows and announces a toast; `notice` holds the props of Notice. */
+export function showToast(notice) {
+    const isImportant = notice.action || notice.tone === 'error';
+    Toast.show({
+        type: 'notice',
+        props: notice,
+        visibilityTime: isImportant ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    });
+    AccessibilityInfo.announceForAccessibility(
+        [notice.title, notice.message].filter(Boolean).join('. '),
+    );
+}
+
+export function showError(title, error) {
+    showToast({ tone: 'error', title, message: describeError(error) ?? 'Please try again.' });
+}
+
+function ToastBody({ action, ...notice }) {
+    const styles = useStyles();
+
+    function runAction() {
+        Toast.hide();
+        action.onPress();
+    }
+
+    return (
+        <Notice
+            {...notice}
+            action={action && { label: action.label, onPress: runAction }}
+            style={styles.toast}
+        />
+    );
+}
+
+// A hidden toast stays mounted off screen, where a screen reader would still find it.
+const TOAST_CONFIG = { notice: ({ isVisible, props }) => isVisible && <ToastBody {...props} /> };
+
+export function ToastHost() {
+    return (
+        <Toast
+            type="notice"
+            config={TOAST_CONFIG}
+            position="bottom"
+            bottomOffset={useTabBarOffset() + TAB_BAR_HEIGHT + spacing.sm}
+        />
+    );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+    toast: {
+        alignSelf: 'stretch',
+        marginHorizontal: spacing.lg,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+        boxShadow: shadows.floating,
+    },
+}));

@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { getVisit, listCollegeSummaries, listCollegesWithEntries } from '../actions/colleges';
+import { listPlans } from '../actions/plans';
+import { getEntitlement } from '../actions/premium';
+import { getReminderPermission } from '../actions/reminders';
+import { getSettings } from '../actions/settings';
+import { listWishlistItems } from '../actions/wishlist';
+import { DEFAULT_SETTINGS } from '../lib/schemas';
+import { LOCAL_KEY } from './queryClient';
+import { useServices } from './useServices';
+
+function useLocalQuery([name, ...args], read, options) {
+    const services = useServices();
+    return useQuery({
+        queryKey: [LOCAL_KEY, name, ...args],
+        queryFn: () => read(services, ...args),
+        ...options,
+    });
+}
+
+/** A covered screen stops refetching, so a write costs the same at any journal size. */
+function useScreenQuery(key, read) {
+    return useLocalQuery(key, read, { subscribed: useIsFocused() });
+}
+
+export function useCollegeSummariesQuery() {
+    return useScreenQuery(['collegeSummaries'], listCollegeSummaries);
+}
+
+export function useCollegesWithEntriesQuery() {
+    return useScreenQuery(['collegesWithEntries'], listCollegesWithEntries);
+}
+
+export function usePlansQuery() {
+    return useScreenQuery(['plans'], listPlans);
+}
+
+export function useWishlistQuery() {
+    return useScreenQuery(['wishlist'], listWishlistItems);
+}
+
+export function useReminderPermissionQuery() {
+    return useScreenQuery(['reminderPermission'], getReminderPermission);
+}
+
+/** Not cached once its screen closes: autosave must always start from the stored entries. */
+export function useVisitQuery(collegeId) {
+    return useLocalQuery(['visit', collegeId], getVisit, { gcTime: 0 });
+}
+
+export function useSettingsQuery() {
+    return useLocalQuery(['settings'], getSettings);
+}
+
+export function useSettings() {
+    return useSettingsQuery().data ?? DEFAULT_SETTINGS;
+}
+
+export function useEntitlementQuery() {
+    return useLocalQuery(['entitlement'], getEntitlement);
+}
+
+export function useIsPremium() {
+    return useEntitlementQuery().data?.isActive ?? false;
+}

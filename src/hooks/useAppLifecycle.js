@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { removeTemporaryFiles } from '../actions/launch';
+import { removeUnreferencedPhotoFiles } from '../actions/photoFiles';
+import { recoverPickedPhotos } from '../actions/photos';
+import { refreshEntitlement } from '../actions/premium';
+import { syncReminders } from '../actions/reminders';
+import { useEntitlementQuery } from './queries';
+import { useAction } from './useAction';
+import { useAppStateListener } from './useAppStateListener';
+import { useOverlay } from './useOverlay';
+import { useServices } from './useServices';
+
+/** The cleanup lists every photo file, so it waits until the first screen is in use. */
+export const FILE_CLEANUP_DELAY_MS = 5000;
+
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
+function useEntitlementRefresh() {
+    const { billing, clock } = useServices();
+    const runAction = useAction();
+    const { isActive, expiresAt } = useEntitlementQuery().data ?? {};
+
+    useEffect(() => {
+        const refresh = () => Promise.allSettled([runAction(refreshEntitlement)]);
+        refresh();
+        return billing.addChangeListener(refresh);
+    }, [billing, runAction]);
+
+    useEffect(() => {
+        if (!isActive) return undefined;
+        const delay = Math.min(new Date(expiresAt) - clock.now(), MAX_TIMER_DELAY_MS);
+        const timeoutId = setTimeout(
+            () => Promise.allSettled([runAction(refreshEntitlement)]),
+            delay,
+        );
+        return () => clearTimeout(timeoutId);
+    }, [clock, runAction, isActive, expiresAt]);
+}
+
+function usePhotoRecovery() {
+    const navigation = useNavigation();
+    const runAction = useAction();
+    const { showToast, showError } = useOverlay();
+
+    const recoverPhotos = useEffectEvent(async () => {
+        try {
+            const recovery = await runAction(recoverPickedPhotos);
+            if (!recovery) return;
+            if (recovery.failures.length > 0) throw recovery.failures[0].error;
+            navigation.navigate('Visit', { collegeId: recovery.target.collegeId });
+            showToast({ tone: 'success', title: 'Your photo was saved' });
+        } catch (error) {
+            showError('Couldn’t recover your last photo', error);
+        }
+    });
+
+    useEffect(() => {
+        recoverPhotos();
+    }, []);
+}
+
+/** Runs the background work of launch and foreground. None of it delays a screen. */
+export function useAppLifecycle() {
+    const services = useServices();
+    const navigation = useNavigation();
+    const runAction = useAction();
+
+    useEntitlementRefresh();
+    usePhotoRecovery();
+
+    useEffect(() => {
+        syncReminders(services);
+        removeTemporaryFiles(services);
+        const timeoutId = setTimeout(
+            () => Promise.allSettled([removeUnreferencedPhotoFiles(services)]),
+            FILE_CLEANUP_DELAY_MS,
+        );
+        return () => clearTimeout(timeoutId);
+    }, [services]);
+
+    useAppStateListener(isActive => {
+        if (isActive) Promise.allSettled([runAction(refreshEntitlement), runAction(syncReminders)]);
+    });
+
+    useEffect(
+        () =>
+            services.notifications.addPressListener(() =>
+                navigation.navigate('Tabs', { screen: 'Plan' }, { pop: true }),
+            ),
+        [services, navigation],
+    );
+}

@@ -1,0 +1,62 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { saveEntries } from '../actions/colleges';
+import { createEntryAutosave } from '../lib/entryAutosave';
+import { invalidateLocalQueries } from './queryClient';
+import { useAppStateListener } from './useAppStateListener';
+import { useOverlay } from './useOverlay';
+import { useServices } from './useServices';
+import { useTask } from './useTask';
+
+/** Returns the visit's autosave store, which is flushed on backgrounding and on unmount. */
+export function useEntryAutosave(collegeId, storedEntries) {
+    const services = useServices();
+    const queryClient = useQueryClient();
+    const [autosave] = useState(() =>
+        createEntryAutosave(storedEntries, async entries => {
+            await saveEntries(services, collegeId, entries);
+            // The store already shows the edit; other screens refetch when they regain focus.
+            invalidateLocalQueries(queryClient, { refetchType: 'none' });
+        }),
+    );
+
+    useAppStateListener(() => autosave.getState().flushEntries());
+
+    useEffect(
+        () => () => {
+            autosave.getState().flushEntries();
+        },
+        [autosave],
+    );
+
+    return autosave;
+}
+
+/** Holds navigation away from the screen until its edits are written, and asks if that fails. */
+export function useSaveBeforeLeaving(autosave) {
+    const navigation = useNavigation();
+    const { confirm } = useOverlay();
+    const runTask = useTask();
+    const isDirty = useStore(autosave, state => state.isDirty);
+
+    usePreventRemove(isDirty, ({ data }) =>
+        runTask('Couldn’t leave this journal', async () => {
+            const { flushEntries, discardEdits } = autosave.getState();
+            if (!(await flushEntries())) {
+                const shouldLeave = await confirm({
+                    title: 'Leave without saving?',
+                    message: 'Your latest changes couldn’t be saved and will be lost.',
+                    confirmLabel: 'Leave anyway',
+                    cancelLabel: 'Stay here',
+                    isDestructive: true,
+                });
+                if (!shouldLeave) return;
+                discardEdits();
+            }
+            navigation.dispatch(data.action);
+        }),
+    );
+}

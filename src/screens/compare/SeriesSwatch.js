@@ -1,0 +1,30 @@
+import Svg, { Line } from 'react-native-svg';
+
+import { useTheme } from '../../theme/ThemeProvider';
+import { CHART_DASH_PATTERNS } from '../../theme/tokens';
+
+/** Returns the SVG stroke props of a series, which differ in both color and dash pattern. */
+export function useSeriesStroke(seriesIndex) {
+    return {
+        stroke: useTheme().colors.chartSeries[seriesIndex],
+        strokeDasharray: CHART_DASH_PATTERNS[seriesIndex],
+        strokeWidth: 2.5,
+        strokeLinecap: 'round',
+        strokeLinejoin: 'round',
+    };
+}
+
+export function SeriesSwatch({ seriesIndex }) {
+    return (
+        <Svg width={22} height={8}>
+            <Line
+                x1={2}
+                y1={4}
+                x2={20}
+                y2={4}
+                {...useSeriesStroke(seriesIndex)}
+                strokeWidth={3.5}
+            />
+        </Svg>
+    );
+}

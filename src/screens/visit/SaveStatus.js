@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { describeError } from '../../lib/errors';
+
+const ERROR_TITLE = 'Couldn’t save. Your note is still here.';
+
+const STATUSES = {
+    saved: { text: 'Saved', icon: 'checkmark-circle', color: 'success' },
+    saving: { text: 'Saving…', icon: 'ellipsis-horizontal-circle', color: 'textSecondary' },
+    failed: { text: 'Not saved', icon: 'alert-circle', color: 'error' },
+};
+
+function getStatus({ isDirty, saveError }) {
+    if (saveError) return STATUSES.failed;
+    return isDirty ? STATUSES.saving : STATUSES.saved;
+}
+
+export function SaveStatus({ autosave }) {
+    const { text, icon, color } = useStore(autosave, getStatus);
+    return (
+        <Row gap="xs">
+            <Icon name={icon} size={15} color={color} />
+            <Text variant="caption" color="textSecondary" isCompact>
+                {text}
+            </Text>
+        </Row>
+    );
+}
+
+export function SaveErrorNotice({ autosave, style }) {
+    const saveError = useStore(autosave, state => state.saveError);
+    const hasError = saveError !== null;
+
+    useEffect(() => {
+        if (hasError) AccessibilityInfo.announceForAccessibility(ERROR_TITLE);
+    }, [hasError]);
+
+    if (!hasError) return null;
+    return (
+        <Notice
+            tone="error"
+            title={ERROR_TITLE}
+            message={describeError(saveError)}
+            action={{ label: 'Retry', onPress: autosave.getState().flushEntries }}
+            style={style}
+        />
+    );
+}

@@ -1,0 +1,95 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+    useAnimatedStyle,
+    useSharedValue,
+    withSequence,
+    withSpring,
+    withTiming,
+} from 'react-native-reanimated';
+
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../hooks/useServices';
+import { formatCount } from '../../lib/format';
+import { RATING_LABELS, RATINGS } from '../../lib/prompts';
+import { spacing } from '../../theme/tokens';
+
+function Star({ label, isFilled, isSelected, onPress }) {
+    const { haptics } = useServices();
+    const scale = useSharedValue(1);
+    const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+    function selectStar() {
+        onPress();
+        haptics.playLightImpact();
+        scale.set(
+            withSequence(
+                withTiming(1.3, { duration: 80 }),
+                withSpring(1, { duration: 250, dampingRatio: 0.5 }),
+            ),
+        );
+    }
+
+    return (
+        <Touchable
+            role="radio"
+            label={label}
+            aria-checked={isSelected}
+            onPress={selectStar}
+            style={styles.star}
+        >
+            <Animated.View style={animatedStyle}>
+                <Icon
+                    name={isFilled ? 'star' : 'star-outline'}
+                    size={32}
+                    color={isFilled ? 'rating' : 'iconInactive'}
+                />
+            </Animated.View>
+        </Touchable>
+    );
+}
+
+export function StarRating({ title, rating, onChange }) {
+    return (
+        <Row style={styles.control}>
+            <Row isWrapping style={styles.rating}>
+                <View role="radiogroup" aria-label={`${title} rating`} style={styles.stars}>
+                    {RATINGS.map(value => (
+                        <Star
+                            key={value}
+                            label={`${title}: ${formatCount(value, 'star')}`}
+                            isFilled={value <= rating}
+                            isSelected={value === rating}
+                            onPress={() => onChange(value)}
+                        />
+                    ))}
+                </View>
+                {rating !== null && (
+                    <Text variant="captionStrong" color="accentText" style={styles.word}>
+                        {RATING_LABELS[rating]}
+                    </Text>
+                )}
+            </Row>
+            {rating !== null && (
+                <IconButton
+                    variant="plain"
+                    icon="close-circle-outline"
+                    size={20}
+                    label={`Clear ${title} rating`}
+                    onPress={() => onChange(null)}
+                />
+            )}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    control: { alignItems: 'flex-start', gap: 0, marginLeft: -6, marginRight: -spacing.md },
+    rating: { flex: 1, gap: 0 },
+    stars: { flexDirection: 'row' },
+    star: { alignItems: 'center', justifyContent: 'center' },
+    word: { marginLeft: 6 },
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { RatedProgress } from '../../components/RatedProgress';
+import { Text } from '../../components/Text';
+import { PROMPT_KEYS } from '../../lib/prompts';
+import { IconTile } from '../../components/Tile';
+
+/** The card after the last prompt: what is rated so far, and a way back within thumb reach. */
+export function VisitSummary({ autosave }) {
+    const navigation = useNavigation();
+    const ratings = useStore(
+        autosave,
+        useShallow(state => PROMPT_KEYS.map(key => state.entries[key].rating)),
+    );
+
+    return (
+        <Card>
+            <Row gap="md">
+                <IconTile icon="sparkles-outline" size={40} />
+                <Column isFlexible>
+                    <Text role="heading" variant="heading">
+                        That’s the tour
+                    </Text>
+                    <Text variant="caption" color="textSecondary">
+                        Skipped prompts never lower the score.
+                    </Text>
+                </Column>
+            </Row>
+            <RatedProgress
+                entries={PROMPT_KEYS.map((promptKey, index) => ({
+                    promptKey,
+                    rating: ratings[index],
+                }))}
+            />
+            <Button title="Done" onPress={navigation.goBack} />
+        </Card>
+    );
+}

@@ -4,7 +4,7 @@ import { toDateString } from '../lib/dates';
 import { sortPhotos } from '../lib/photos';
 import {
     parseFields,
-    removeNullCharacters,
+    removeUnstorableCharacters,
     schoolDetailsSchema,
     schoolSchema,
 } from '../lib/schemas';
@@ -102,7 +102,7 @@ export function saveEntries({ database, clock, generateId }, collegeId, entries)
     const updatedAt = clock.now().toISOString();
     return database.transact(async connection => {
         for (const entry of entries) {
-            const note = removeNullCharacters(entry.note);
+            const note = removeUnstorableCharacters(entry.note);
             await entryRepository.upsertRow(connection, {
                 ...entry,
                 id: generateId(),

@@ -44,7 +44,13 @@ export function Button({
             ) : (
                 icon && <Icon name={icon} size={19} color={color} />
             )}
-            <Text variant="subheading" color={color} isCentered style={styles.title}>
+            <Text
+                variant="subheading"
+                color={color}
+                isCompact={variant === 'link'}
+                isCentered
+                style={styles.title}
+            >
                 {title}
             </Text>
         </Touchable>

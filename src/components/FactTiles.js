@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/ThemeProvider';
@@ -6,31 +7,42 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** Stat tiles of `{ label, value, icon }`. `isInset` styles them for use inside a card. */
-export function FactTiles({ facts, isInset }) {
+function FactTile({ fact: { label, value, icon }, isInset }) {
     const styles = useStyles();
     return (
-        <Row isWrapping style={styles.row}>
-            {facts.map(({ label, value, icon }) => (
-                <View
-                    key={label}
-                    accessible
-                    style={[styles.tile, isInset ? styles.inset : styles.raised]}
-                >
-                    {!isInset && <Icon name={icon} size={18} color="accentText" />}
-                    <Text variant="subheading">{value}</Text>
-                    <Text variant="footnote" color="textSecondary">
-                        {label}
-                    </Text>
-                </View>
+        <View accessible style={[styles.tile, isInset ? styles.inset : styles.raised]}>
+            {!isInset && <Icon name={icon} size={18} color="accentText" />}
+            <Text variant="subheading" maxFontSizeMultiplier={1.7}>
+                {value}
+            </Text>
+            <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.7}>
+                {label}
+            </Text>
+        </View>
+    );
+}
+
+/** Stat tiles for the result of getFacts. `isInset` styles them for use inside a card. */
+export function FactTiles({ facts, isInset }) {
+    const styles = useStyles();
+    // An even number wraps in pairs, so that no tile is left alone on a narrow screen.
+    const groups = chunk(facts, facts.length % 2 === 0 ? 2 : 1);
+    return (
+        <Row isWrapping>
+            {groups.map(group => (
+                <Row key={group[0].key} style={styles.group}>
+                    {group.map(fact => (
+                        <FactTile key={fact.key} fact={fact} isInset={isInset} />
+                    ))}
+                </Row>
             ))}
         </Row>
     );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-    row: { alignItems: 'stretch' },
-    tile: { flexGrow: 1, minWidth: 78, alignItems: 'center', paddingHorizontal: spacing.xs },
+    group: { flexGrow: 1 },
+    tile: { flexGrow: 1, minWidth: 76, alignItems: 'center', paddingHorizontal: spacing.xs },
     inset: {
         paddingVertical: spacing.sm,
         borderRadius: radius.tile,

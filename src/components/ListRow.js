@@ -33,7 +33,7 @@ export function ListRow({
                     <Text
                         variant="bodyStrong"
                         color={isDestructive ? 'error' : 'text'}
-                        numberOfLines={3}
+
                         style={styles.title}
                     >
                         {title}

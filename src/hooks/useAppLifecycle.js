@@ -30,11 +30,14 @@ function useEntitlementRefresh() {
 
     useEffect(() => {
         if (!isActive) return undefined;
-        const delay = Math.min(new Date(expiresAt) - clock.now(), MAX_TIMER_DELAY_MS);
-        const timeoutId = setTimeout(
-            () => Promise.allSettled([runAction(refreshEntitlement)]),
-            delay,
-        );
+        let timeoutId;
+        function refreshAtExpiry() {
+            const delay = new Date(expiresAt) - clock.now();
+            if (delay > 0)
+                timeoutId = setTimeout(refreshAtExpiry, Math.min(delay, MAX_TIMER_DELAY_MS));
+            else Promise.allSettled([runAction(refreshEntitlement)]);
+        }
+        refreshAtExpiry();
         return () => clearTimeout(timeoutId);
     }, [clock, runAction, isActive, expiresAt]);
 }

@@ -41,9 +41,7 @@ export function serializeBackupHeader({ colleges, entries, plans, wishlist }, se
         plans,
         wishlist,
     };
-    // The streaming parser drops a literal U+FEFF inside a string, but keeps the escaped form.
-    const json = JSON.stringify(header).replaceAll('\uFEFF', '\\ufeff');
-    return `${json.slice(0, -1)},"photos":[`;
+    return `${JSON.stringify(header).slice(0, -1)},"photos":[`;
 }
 
 export function serializeBackupPhoto({ fileName, ...photo }, data, isFirst) {

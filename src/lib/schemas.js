@@ -9,12 +9,15 @@ export const MAX_NAME_LENGTH = 120;
 
 const TOO_LONG_MESSAGE = `Use ${MAX_NAME_LENGTH} characters or fewer.`;
 
-/** SQLite's C interface ends a string at U+0000, which would drop the text after it. */
-export function removeNullCharacters(text) {
-    return text.replaceAll('\0', '');
+/**
+ * Removes two invisible characters: U+0000, at which SQLite's C interface would end the text, and
+ * U+FEFF, which the backup parser drops.
+ */
+export function removeUnstorableCharacters(text) {
+    return text.replace(/[\0\uFEFF]/g, '');
 }
 
-const text = z.string().overwrite(removeNullCharacters);
+const text = z.string().overwrite(removeUnstorableCharacters);
 const id = z.guid();
 const date = z.iso.date('Choose a date.');
 const time = z.iso.time({ precision: -1 });

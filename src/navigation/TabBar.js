@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
@@ -16,9 +17,12 @@ const TAB_ICONS = {
     Settings: 'settings',
 };
 
+/** Content fades out behind the bar, so that no cut-off text shows beneath it. */
+const FADE_LOCATIONS = [0, 0.75];
+
 export function TabBar({ state, navigation }) {
     const styles = useStyles();
-    const { colorScheme } = useTheme();
+    const { colors, colorScheme } = useTheme();
 
     function selectTab(route) {
         navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -26,48 +30,59 @@ export function TabBar({ state, navigation }) {
     }
 
     return (
-        <View style={[styles.frame, { bottom: useTabBarOffset() }]}>
-            <View role="tablist" style={styles.bar}>
-                <BlurView intensity={40} tint={colorScheme} style={StyleSheet.absoluteFill} />
-                <View style={styles.tint} />
-                {state.routes.map((route, index) => {
-                    const isSelected = index === state.index;
-                    const color = isSelected ? 'accentText' : 'textSecondary';
-                    return (
-                        <Touchable
-                            key={route.key}
-                            role="tab"
-                            label={route.name}
-                            aria-selected={isSelected}
-                            onPress={() => selectTab(route)}
-                            style={styles.tab}
-                        >
-                            <Icon
-                                name={`${TAB_ICONS[route.name]}${isSelected ? '' : '-outline'}`}
-                                size={23}
-                                color={color}
-                            />
-                            <Text
-                                variant="tabLabel"
-                                color={color}
-                                maxFontSizeMultiplier={1.1}
-                                numberOfLines={1}
+        <View style={[styles.container, { paddingBottom: useTabBarOffset() }]}>
+            <LinearGradient
+                colors={colors.backgroundFade}
+                locations={FADE_LOCATIONS}
+                style={StyleSheet.absoluteFill}
+            />
+            <View style={styles.frame}>
+                <View role="tablist" style={styles.bar}>
+                    <BlurView intensity={40} tint={colorScheme} style={StyleSheet.absoluteFill} />
+                    <View style={styles.tint} />
+                    {state.routes.map((route, index) => {
+                        const isSelected = index === state.index;
+                        const color = isSelected ? 'accentText' : 'textSecondary';
+                        return (
+                            <Touchable
+                                key={route.key}
+                                role="tab"
+                                label={route.name}
+                                aria-selected={isSelected}
+                                onPress={() => selectTab(route)}
+                                style={styles.tab}
                             >
-                                {route.name}
-                            </Text>
-                        </Touchable>
-                    );
-                })}
+                                <Icon
+                                    name={`${TAB_ICONS[route.name]}${isSelected ? '' : '-outline'}`}
+                                    size={23}
+                                    color={color}
+                                />
+                                <Text
+                                    variant="tabLabel"
+                                    color={color}
+                                    maxFontSizeMultiplier={1.1}
+                                    numberOfLines={1}
+                                >
+                                    {route.name}
+                                </Text>
+                            </Touchable>
+                        );
+                    })}
+                </View>
             </View>
         </View>
     );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-    frame: {
+    container: {
         position: 'absolute',
-        left: spacing.lg,
-        right: spacing.lg,
+        left: 0,
+        right: 0,
+        bottom: 0,
+        paddingHorizontal: spacing.lg,
+    },
+    frame: {
         borderRadius: radius.sheet,
         boxShadow: shadows.floating,
     },

@@ -21,6 +21,7 @@ export const lightTheme = {
         surface: '#FFFFFF',
         surfaceMuted: '#F0F2F5',
         tabBar: 'rgba(255, 255, 255, 0.92)',
+        backgroundFade: ['rgba(244, 246, 248, 0)', '#F4F6F8'],
         text: '#121212',
         textSecondary: '#555555',
         border: '#E0E0E0',
@@ -47,6 +48,7 @@ export const darkTheme = {
         surface: '#1E1E1E',
         surfaceMuted: '#2A2A2A',
         tabBar: 'rgba(30, 30, 30, 0.94)',
+        backgroundFade: ['rgba(18, 18, 18, 0)', '#121212'],
         text: '#FFFFFF',
         textSecondary: '#B0B0B0',
         border: '#333333',
@@ -94,6 +96,9 @@ export const typography = {
 
 /** Picks an item deterministically from key, so that a record always gets the same one. */
 export function pickByKey(items, key) {
-    const codeSum = [...key].reduce((sum, character) => sum + character.codePointAt(0), 0);
-    return items[codeSum % items.length];
+    const hash = [...key].reduce(
+        (sum, character) => (sum * 31 + character.codePointAt(0)) % 9973,
+        0,
+    );
+    return items[hash % items.length];
 }

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayContext } from '../../hooks/useOverlay';
 import { Sheet } from './Sheet';
 import { createSheetFunctions } from './sheetFunctions';
-import { showError, showToast, ToastHost } from './Toasts';
+import { hideToast, showError, showToast, ToastHost } from './Toasts';
 
 function createOverlay(setSheets) {
     function openSheet(sheetProps, renderContent) {
@@ -29,7 +29,9 @@ function createOverlay(setSheets) {
             resolveResult(closing?.value);
         }
 
+        // Either would cover the sheet's buttons.
         Keyboard.dismiss();
+        hideToast();
         const sheet = {
             onCancel: () => close(),
             ...sheetProps,

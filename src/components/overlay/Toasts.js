@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { describeError } from '../../lib/errors';
-import { createThemedStyles } from '../../theme/ThemeProvider';
+import { createThemedStyles, ThemeProvider } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { Notice } from '../Notice';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../TabScreen';
@@ -23,6 +23,10 @@ export function showToast(notice) {
     );
 }
 
+export function hideToast() {
+    Toast.hide();
+}
+
 export function showError(title, error) {
     showToast({ tone: 'error', title, message: describeError(error) ?? 'Please try again.' });
 }
@@ -31,7 +35,7 @@ function ToastBody({ action, ...notice }) {
     const styles = useStyles();
 
     function runAction() {
-        Toast.hide();
+        hideToast();
         action.onPress();
     }
 
@@ -45,7 +49,15 @@ function ToastBody({ action, ...notice }) {
 }
 
 // A hidden toast stays mounted off screen, where a screen reader would still find it.
-const TOAST_CONFIG = { notice: ({ isVisible, props }) => isVisible && <ToastBody {...props} /> };
+// It is dark in both themes, so that it stands apart from the cards under it.
+const TOAST_CONFIG = {
+    notice: ({ isVisible, props }) =>
+        isVisible && (
+            <ThemeProvider appearance="dark">
+                <ToastBody {...props} />
+            </ThemeProvider>
+        ),
+};
 
 export function ToastHost() {
     return (
@@ -64,7 +76,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
         marginHorizontal: spacing.lg,
         borderWidth: 1,
         borderColor: colors.border,
-        backgroundColor: colors.surface,
+        backgroundColor: colors.surfaceMuted,
         boxShadow: shadows.floating,
     },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Divider } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -10,6 +10,14 @@ import { formatScore } from '../../lib/format';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 import { SeriesSwatch } from './SeriesSwatch';
+
+const ROW_TITLE_WIDTH = 90;
+
+/** The screen's and the card's padding, and the row titles. */
+const NON_COLUMN_WIDTH = 3 * spacing.lg + spacing.xs + ROW_TITLE_WIDTH;
+
+/** Fits a word such as "Northwestern" at the default text size. */
+const MIN_NAME_WIDTH = 76;
 
 function describeRow({ title, cells }, series) {
     const values = cells.map(
@@ -33,34 +41,71 @@ function ScoreCell({ score, isHighest }) {
     );
 }
 
+function CollegeLink({ college, style, ...textProps }) {
+    const navigation = useNavigation();
+    return (
+        <Touchable
+            label={`Open ${college.label}`}
+            onPress={() => navigation.navigate('Visit', { collegeId: college.id })}
+            style={style}
+        >
+            <SeriesSwatch seriesIndex={college.seriesIndex} />
+            <Text {...textProps} style={useStyles().name}>
+                {college.label}
+            </Text>
+        </Touchable>
+    );
+}
+
+/** Names head their columns where they fit, and are listed above the table where they do not. */
+function Legend({ series }) {
+    const styles = useStyles();
+    const { width, fontScale } = useWindowDimensions();
+    const isStacked = (width - NON_COLUMN_WIDTH) / series.length < MIN_NAME_WIDTH * fontScale;
+
+    return (
+        <>
+            {isStacked &&
+                series.map(college => (
+                    <CollegeLink
+                        key={college.id}
+                        college={college}
+                        variant="captionStrong"
+                        numberOfLines={2}
+                        style={styles.legendRow}
+                    />
+                ))}
+            <View style={[styles.row, styles.header]}>
+                <View style={styles.rowTitle} />
+                {series.map(college =>
+                    isStacked ? (
+                        <View key={college.id} style={styles.column}>
+                            <SeriesSwatch seriesIndex={college.seriesIndex} />
+                        </View>
+                    ) : (
+                        <CollegeLink
+                            key={college.id}
+                            college={college}
+                            variant="footnoteStrong"
+                            isCentered
+                            isCompact
+                            numberOfLines={4}
+                            style={styles.column}
+                        />
+                    ),
+                )}
+            </View>
+        </>
+    );
+}
+
 /** The radar's legend and its text alternative. */
 export function ComparisonTable({ series }) {
     const styles = useStyles();
-    const navigation = useNavigation();
 
     return (
         <Card isPadded={false} style={styles.card}>
-            <View style={[styles.row, styles.header]}>
-                <View style={styles.rowTitle} />
-                {series.map(({ id, label, seriesIndex }) => (
-                    <Touchable
-                        key={id}
-                        label={`Open ${label}`}
-                        onPress={() => navigation.navigate('Visit', { collegeId: id })}
-                        style={styles.column}
-                    >
-                        <SeriesSwatch seriesIndex={seriesIndex} />
-                        <Text
-                            variant="footnoteStrong"
-                            isCentered
-                            numberOfLines={4}
-                            allowFontScaling={false}
-                        >
-                            {label}
-                        </Text>
-                    </Touchable>
-                ))}
-            </View>
+            <Legend series={series} />
             {getComparisonRows(series).map(row => (
                 <Fragment key={row.title}>
                     <Divider />
@@ -84,10 +129,17 @@ export function ComparisonTable({ series }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    card: { paddingVertical: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.sm },
-    row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+    card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
+    row: {
+        marginRight: -spacing.md,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingVertical: spacing.sm,
+    },
     header: { alignItems: 'flex-start', paddingTop: spacing.md },
-    rowTitle: { minWidth: 84, maxWidth: 96, flex: 1 },
+    legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    name: { flexShrink: 1 },
+    rowTitle: { width: ROW_TITLE_WIDTH },
     column: { flex: 1, alignItems: 'center', gap: spacing.xs },
     score: { paddingVertical: 2, paddingHorizontal: 10, borderRadius: radius.tile },
     highest: { backgroundColor: colors.accentTint },

@@ -143,7 +143,7 @@ export function Insights({ entries, collegeCount }) {
 const styles = StyleSheet.create({
     heading: { marginTop: spacing.md },
     highlights: { alignItems: 'stretch' },
-    highlight: { flexGrow: 1, flexBasis: 160, gap: spacing.xs },
+    highlight: { flexGrow: 1, flexBasis: 150, gap: spacing.xs },
     statistic: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
     flexible: { flex: 1, rowGap: 2 },
     title: { flexShrink: 1 },

@@ -112,7 +112,7 @@ function SeriesLayer({ scores, seriesIndex, radius }) {
 /** `series` holds the selected colleges, each with a seriesIndex. The table is its text form. */
 export function RadarChart({ series }) {
     const cardWidth = useWindowDimensions().width - 2 * spacing.lg;
-    const radius = Math.min(MAX_RADIUS, cardWidth / 2 - AXIS_LABEL_WIDTH - spacing.sm);
+    const radius = Math.min(MAX_RADIUS, cardWidth / 2 - AXIS_LABEL_WIDTH);
     const layers = series.map(({ id, seriesIndex, entries }) => ({
         id,
         seriesIndex,
@@ -163,7 +163,7 @@ export function RadarChart({ series }) {
 const styles = StyleSheet.create({
     card: { alignItems: 'center', paddingVertical: spacing.lg },
     middleRow: { flexDirection: 'row', alignItems: 'flex-start' },
-    canvas: { marginHorizontal: -spacing.xs },
+    canvas: { marginHorizontal: -CANVAS_PADDING },
     bottomRow: { flexDirection: 'row' },
     bottomLabel: { flex: 1 },
 });

@@ -8,7 +8,8 @@ export function useSeriesStroke(seriesIndex) {
     return {
         stroke: useTheme().colors.chartSeries[seriesIndex],
         strokeDasharray: CHART_DASH_PATTERNS[seriesIndex],
-        strokeWidth: 2.5,
+        // The solid line is wider, so that it shows around the others when scores are equal.
+        strokeWidth: seriesIndex === 0 ? 3.5 : 2.25,
         strokeLinecap: 'round',
         strokeLinejoin: 'round',
     };
@@ -16,7 +17,7 @@ export function useSeriesStroke(seriesIndex) {
 
 export function SeriesSwatch({ seriesIndex }) {
     return (
-        <Svg width={22} height={8}>
+        <Svg width={22} height={8} style={{ flexShrink: 0 }}>
             <Line
                 x1={2}
                 y1={4}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
@@ -18,7 +18,9 @@ import { spacing } from '../../theme/tokens';
 import { PurchasePanel } from './PurchasePanel';
 import { TierTable } from './TierTable';
 
-const HERO_HEIGHT = 120;
+/** The height that the offer and its terms need; the illustration takes what is left. */
+const CONTENT_HEIGHT = 620;
+const MIN_HERO_HEIGHT = 72;
 
 const FREE_LIMITS = getLimits(false);
 
@@ -34,6 +36,8 @@ const REASONS = {
 export function PaywallScreen({ navigation, route }) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const { height: windowHeight } = useWindowDimensions();
+    const heroHeight = Math.max(insets.top + MIN_HERO_HEIGHT, windowHeight - CONTENT_HEIGHT);
     const { showToast } = useOverlay();
     const isPremium = useIsPremium();
     const [wasPremiumOnOpen] = useState(isPremium);
@@ -52,10 +56,12 @@ export function PaywallScreen({ navigation, route }) {
     return (
         <View style={styles.screen}>
             <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}>
-                <Illustration
-                    setting="city"
-                    paletteName="dusk"
-                    style={{ height: insets.top + HERO_HEIGHT }}
+                <Illustration setting="city" paletteName="dusk" style={{ height: heroHeight }} />
+                <IconButton
+                    icon="close"
+                    label="Close"
+                    onPress={navigation.goBack}
+                    style={[styles.close, { top: insets.top + spacing.sm }]}
                 />
                 <Column gap="md" style={styles.content}>
                     <Column>
@@ -81,13 +87,6 @@ export function PaywallScreen({ navigation, route }) {
                 </Column>
             </ScrollView>
             <ImageScrim />
-            <IconButton
-                variant="overlay"
-                icon="close"
-                label="Close"
-                onPress={navigation.goBack}
-                style={[styles.close, { top: insets.top + spacing.sm }]}
-            />
         </View>
     );
 }

@@ -73,9 +73,9 @@ export function TierTable() {
 }
 
 const styles = StyleSheet.create({
-    card: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: 2 },
+    card: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
     row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
     title: { flex: 1 },
     free: { width: 44 },
-    premium: { width: 96 },
+    premium: { width: 96, marginRight: -spacing.sm },
 });

@@ -45,7 +45,7 @@ function PlanList({ plans, onAddPlan }) {
                 />
             </Card>
             {selectedDate && (
-                <Row style={styles.dayHeading}>
+                <Row isWrapping style={styles.dayHeading}>
                     <SectionLabel>{formatDate(selectedDate, 'EEEE, MMMM d')}</SectionLabel>
                     <Button variant="link" title="Show all" onPress={() => setSelectedDate(null)} />
                 </Row>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -34,12 +35,20 @@ export function PhotoStrip({ promptKey, photos, isAddingPhoto, onAddPhoto }) {
     const styles = useStyles();
     const { colors } = useTheme();
     const navigation = useNavigation();
+    const scrollRef = useRef(null);
+    const [initialPhotoCount] = useState(photos.length);
     if (photos.length === 0 && !isAddingPhoto) return null;
+
+    function revealAddedPhoto() {
+        if (photos.length > initialPhotoCount) scrollRef.current.scrollToEnd();
+    }
 
     return (
         <Row>
             {photos.length > 0 && (
                 <ScrollView
+                    ref={scrollRef}
+                    onContentSizeChange={revealAddedPhoto}
                     horizontal
                     showsHorizontalScrollIndicator={false}
                     keyboardShouldPersistTaps="handled"

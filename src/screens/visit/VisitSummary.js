@@ -10,13 +10,21 @@ import { Text } from '../../components/Text';
 import { PROMPT_KEYS } from '../../lib/prompts';
 import { IconTile } from '../../components/Tile';
 
-/** The card after the last prompt: what is rated so far, and a way back within thumb reach. */
-export function VisitSummary({ autosave }) {
-    const navigation = useNavigation();
+function LiveProgress({ autosave }) {
     const ratings = useStore(
         autosave,
         useShallow(state => PROMPT_KEYS.map(key => state.entries[key].rating)),
     );
+    return (
+        <RatedProgress
+            entries={PROMPT_KEYS.map((promptKey, index) => ({ promptKey, rating: ratings[index] }))}
+        />
+    );
+}
+
+/** The card after the last prompt: what is rated so far, and a way back within thumb reach. */
+export function VisitSummary({ autosave }) {
+    const navigation = useNavigation();
 
     return (
         <Card>
@@ -31,12 +39,7 @@ export function VisitSummary({ autosave }) {
                     </Text>
                 </Column>
             </Row>
-            <RatedProgress
-                entries={PROMPT_KEYS.map((promptKey, index) => ({
-                    promptKey,
-                    rating: ratings[index],
-                }))}
-            />
+            <LiveProgress autosave={autosave} />
             <Button title="Done" onPress={navigation.goBack} />
         </Card>
     );

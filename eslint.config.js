@@ -92,7 +92,7 @@ module.exports = [
             'scripts/**',
             '**/*.config.js',
         ],
-        languageOptions: { globals: { ...globals.node, ...globals.jest } },
+        languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },
     },
     { files: ['dev/public/**'], languageOptions: { globals: globals.serviceworker } },
 ];

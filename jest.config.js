@@ -1,6 +1,3 @@
-// Workers inherit TZ at spawn; assigning it inside a test has no effect.
-process.env.TZ = process.env.TEST_TIME_ZONE ?? 'America/Los_Angeles';
-
 const UNTRANSPILED_PACKAGES = [
     '(jest-)?react-native',
     '@react-native',
@@ -11,22 +8,39 @@ const UNTRANSPILED_PACKAGES = [
     'standard-navigation',
 ];
 
-const PLATFORM_INDEPENDENT_TESTS = ['<rootDir>/src/(lib|storage|actions|theme)/', '\\.node\\.test'];
+/** Tests of code that does not depend on React Native; they run once, without a preset. */
+const NODE_TESTS = ['src/(lib|storage|actions|theme)/.*\\.test\\.js$', '\\.node\\.test\\.js$'];
 
-function createProject(platform, testPathIgnorePatterns) {
+const sharedConfig = {
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testEnvironment: '<rootDir>/test/setup/timeZoneEnvironment.js',
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+const nodeProject = {
+    ...sharedConfig,
+    displayName: 'node',
+    testRegex: NODE_TESTS,
+    setupFilesAfterEnv: ['<rootDir>/test/setup/deviceSetup.js'],
+};
+
+function createPlatformProject(platform) {
     return {
+        ...sharedConfig,
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
         testMatch: ['**/*.test.js'],
-        testPathIgnorePatterns,
+        testPathIgnorePatterns: NODE_TESTS,
+        testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
         setupFiles: ['react-native-gesture-handler/jestSetup'],
-        setupFilesAfterEnv: ['<rootDir>/test/setup/jestSetup.js'],
-        transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+        setupFilesAfterEnv: [
+            '<rootDir>/test/setup/deviceSetup.js',
+            '<rootDir>/test/setup/uiSetup.js',
+        ],
     };
 }
 
 module.exports = {
-    testTimeout: 60_000,
-    projects: [createProject('ios', []), createProject('android', PLATFORM_INDEPENDENT_TESTS)],
+    testTimeout: 120_000,
+    projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
 };

@@ -34,8 +34,11 @@ for (const [sceneName, playScene] of Object.entries(SCENES)) {
         const app = createApp(page);
 
         await playScene(app, async stateName => {
-            if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
             await app.waitForStableLayout();
+            if (fontScale !== 1) {
+                await page.evaluate(scaleText, fontScale);
+                await app.waitForStableLayout();
+            }
             await page.screenshot({
                 path: path.join(
                     __dirname,

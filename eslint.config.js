@@ -15,6 +15,11 @@ const BARREL_IMPORTS = {
     message: 'Import by subpath so that only the used files are bundled.',
 };
 
+const ZOD_ROOT = {
+    regex: '^zod$',
+    message: 'Import zod/v3: the root entry bundles every locale, which Metro cannot remove.',
+};
+
 const UI_LAYERS = ['navigation', 'screens', 'components', 'hooks'];
 const DATA_LAYERS = ['actions', 'storage', 'services'];
 
@@ -23,7 +28,7 @@ function restrictImports(files, forbiddenDirectories, forbiddenLibraries) {
         regex: `^[./]+(${[...forbiddenDirectories, 'dev', 'test'].join('|')})/`,
         message: 'Imports point one way: screens → hooks → actions → storage → lib.',
     };
-    const patterns = [directories, BARREL_IMPORTS, ...forbiddenLibraries];
+    const patterns = [directories, BARREL_IMPORTS, ZOD_ROOT, ...forbiddenLibraries];
     return {
         files,
         ignores: ['**/__tests__/**'],

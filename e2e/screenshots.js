@@ -31,7 +31,7 @@ for (const [sceneName, playScene] of Object.entries(SCENES)) {
         const { insets, fontScale } = project.metadata;
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        const app = createApp(page);
+        const app = createApp(page, fontScale);
 
         await playScene(app, async stateName => {
             await app.waitForStableLayout();

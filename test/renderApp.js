@@ -59,8 +59,9 @@ export async function pressAddCollege() {
     await flushUpdates();
 }
 
-export function openTab(name) {
-    return press(name, 'tab');
+export async function openTab(name) {
+    fireEvent.press(screen.getByLabelText(name));
+    await flushUpdates();
 }
 
 export function typeText(label, text) {

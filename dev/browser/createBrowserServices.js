@@ -1,5 +1,7 @@
 import './preview.css';
 
+import { Dimensions } from 'react-native';
+
 import { createClock } from '../../src/services/clock';
 import { createStorageServices } from '../../src/services/storageServices';
 import { createFakeNotifications } from '../../test/fakes/fakeNotifications';
@@ -16,6 +18,7 @@ import { BrowserTimePicker } from './TimePicker';
 /** Real SQLite and settings, with fakes for the rest. docs/development.md lists the URL parameters. */
 export async function createBrowserServices() {
     const parameters = Object.fromEntries(new URLSearchParams(window.location.search));
+    Dimensions.get('window').fontScale = Number(parameters.fontScale ?? 1);
     const clock = createClock();
     const services = {
         ...createStorageServices(),

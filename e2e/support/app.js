@@ -11,11 +11,17 @@ function waitForQuietPage(quietMs) {
     const MAX_WAIT_MS = 1500;
     return new Promise(resolve => {
         let timeoutId;
+        const observer = new MutationObserver(restartTimer);
+        function finish() {
+            observer.disconnect();
+            document.removeEventListener('scroll', restartTimer, true);
+            resolve();
+        }
         function restartTimer() {
             clearTimeout(timeoutId);
-            timeoutId = setTimeout(resolve, quietMs);
+            timeoutId = setTimeout(finish, quietMs);
         }
-        new MutationObserver(restartTimer).observe(document.body, {
+        observer.observe(document.body, {
             subtree: true,
             attributes: true,
             childList: true,
@@ -23,12 +29,12 @@ function waitForQuietPage(quietMs) {
         document.addEventListener('scroll', restartTimer, true);
         restartTimer();
         // A skeleton animates for as long as it is shown.
-        setTimeout(resolve, MAX_WAIT_MS);
+        setTimeout(finish, MAX_WAIT_MS);
     });
 }
 
 /** Returns the steps that a student takes in the preview. Controls are found by role and label. */
-function createApp(page) {
+function createApp(page, fontScale = 1) {
     const getByRole = (role, name) => page.getByRole(role, { name, exact: true });
     const getText = text => page.getByText(text).filter({ visible: true }).first();
 
@@ -36,7 +42,7 @@ function createApp(page) {
         page,
         getByRole,
         getText,
-        open: (query = '') => page.goto(`/?${query}`),
+        open: (query = '') => page.goto(`/?${query}&fontScale=${fontScale}`),
         press: (name, role = 'button') => getByRole(role, name).click(),
         openTab: name => getByRole('tab', name).click(),
         fill: (label, text) => getByRole('textbox', label).fill(text),

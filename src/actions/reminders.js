@@ -1,7 +1,7 @@
 import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
 
-import { getDueReminders, isSameReminder } from '../lib/reminders';
+import { getDueReminders, getLateReminders, isSameReminder } from '../lib/reminders';
 import { planRepository } from '../storage/planRepository';
 import { createLock } from './locks';
 
@@ -24,10 +24,13 @@ async function reconcileReminders(services) {
     const { database, settingsStore, notifications, clock } = services;
     const isPermitted = (await notifications.getPermission()) === 'granted';
     const plans = isPermitted ? await database.read(planRepository.listRows) : [];
-    const dueReminders = getDueReminders(plans, await settingsStore.getSettings(), clock.now());
+    const settings = await settingsStore.getSettings();
+    const now = clock.now();
+    const dueReminders = getDueReminders(plans, settings, now);
+    const validReminders = [...dueReminders, ...getLateReminders(plans, settings, now)];
     const scheduledReminders = await notifications.listScheduled();
 
-    for (const { id } of differenceWith(scheduledReminders, dueReminders, isSameReminder)) {
+    for (const { id } of differenceWith(scheduledReminders, validReminders, isSameReminder)) {
         await notifications.cancelReminder(id);
     }
     const failedReminders = new Set();

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -7,7 +8,7 @@ const START = { x: 0, y: 0.3 };
 const END = { x: 1, y: 0.7 };
 
 /** Fills its parent with the accent gradient. */
-export function AccentGradient({ borderRadius }) {
+export const AccentGradient = memo(function AccentGradient({ borderRadius }) {
     const { colors } = useTheme();
     return (
         <LinearGradient
@@ -17,4 +18,4 @@ export function AccentGradient({ borderRadius }) {
             style={[StyleSheet.absoluteFill, { borderRadius }]}
         />
     );
-}
+});

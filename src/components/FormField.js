@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -12,10 +10,7 @@ import { Touchable } from './Touchable';
 
 function FormField({ label, isOptional, error, children }) {
     const styles = useStyles();
-
-    useEffect(() => {
-        if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
-    }, [label, error]);
+    useAnnouncement(error && `${label}: ${error}`);
 
     return (
         <Column gap="xs" style={styles.field}>

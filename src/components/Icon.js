@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { useTheme } from '../theme/ThemeProvider';
 
 /** A decorative Ionicon; `color` is a key of the theme's colors. */
-export function Icon({ name, size = 20, color = 'text' }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }) {
     return <Ionicons name={name} size={size} color={useTheme().colors[color]} aria-hidden />;
-}
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatDate, formatLongDate } from '../lib/dates';
 import { formatCount } from '../lib/format';
 import { getMonthStart, getMonthWeeks } from '../lib/monthGrid';
@@ -60,18 +61,20 @@ function DayCell({ date, today, isSelected, visitCount, onSelect }) {
 export function MonthCalendar({ today, selectedDate, visitCounts = {}, onSelect }) {
     const styles = useStyles();
     const [monthStart, setMonthStart] = useState(() => getMonthStart(selectedDate ?? today));
+    const monthTitle = formatDate(monthStart, 'MMMM yyyy');
+    useAnnouncement(monthTitle);
 
     return (
         <View>
             <Row gap="xs">
                 <Text
                     role="heading"
-                    aria-live="polite"
+
                     variant="heading"
                     isCompact
                     style={styles.title}
                 >
-                    {formatDate(monthStart, 'MMMM yyyy')}
+                    {monthTitle}
                 </Text>
                 <IconButton
                     variant="plain"

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
 import { Button } from './Button';
@@ -11,9 +12,11 @@ const TONES = {
     error: { icon: 'alert-circle', color: 'error' },
 };
 
-/** An inline message, and the body of a toast. `action` is `{ label, onPress }`. */
+/** An announced inline message, and the body of a toast. `action` is `{ label, onPress }`. */
 export function Notice({ tone = 'info', icon = TONES[tone].icon, title, message, action, style }) {
     const styles = useStyles();
+    useAnnouncement([title, message].filter(Boolean).join('. '));
+
     return (
         <Row role="alert" gap="md" style={[styles.notice, tone === 'error' && styles.error, style]}>
             <Icon name={icon} size={22} color={TONES[tone].color} />

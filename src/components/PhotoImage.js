@@ -20,6 +20,7 @@ export function PhotoImage({
         <Image
             testID="photo-image"
             source={{ uri }}
+            accessible={label !== ''}
             accessibilityLabel={label}
             recyclingKey={fileName}
             // A disk cache would keep a copy of a deleted photo.

@@ -1,32 +1,33 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { PROMPT_KEYS } from '../lib/prompts';
-import { getRatedEntries } from '../lib/scores';
 import { createThemedStyles } from '../theme/ThemeProvider';
 import { radius } from '../theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export function describeProgress(entries) {
-    return `${getRatedEntries(entries).length} of ${PROMPT_KEYS.length} rated`;
+export function describeProgress(ratedKeys) {
+    return `${ratedKeys.length} of ${PROMPT_KEYS.length} rated`;
 }
 
-/** One segment a prompt, in tour order, filled when that prompt is rated. */
-export function RatedProgress({ entries }) {
+const Segment = memo(function Segment({ isRated }) {
     const styles = useStyles();
-    const ratedKeys = getRatedEntries(entries).map(entry => entry.promptKey);
+    return <View style={[styles.segment, isRated && styles.rated]} />;
+});
+
+/** One segment a prompt, in tour order, filled when its key is in ratedKeys. */
+export function RatedProgress({ ratedKeys }) {
+    const styles = useStyles();
     return (
         <Row isWrapping>
             <View style={styles.segments}>
                 {PROMPT_KEYS.map(key => (
-                    <View
-                        key={key}
-                        style={[styles.segment, ratedKeys.includes(key) && styles.rated]}
-                    />
+                    <Segment key={key} isRated={ratedKeys.includes(key)} />
                 ))}
             </View>
             <Text variant="caption" color="textSecondary">
-                {describeProgress(entries)}
+                {describeProgress(ratedKeys)}
             </Text>
         </Row>
     );

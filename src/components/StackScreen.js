@@ -19,6 +19,8 @@ export function FormScrollView({ contentContainerStyle, ...props }) {
         <KeyboardAwareScrollView
             testID="form-scroll-view"
             bottomOffset={CARET_CLEARANCE}
+            // Otherwise closing the keyboard would undo any scrolling done while it was open.
+            disableScrollOnKeyboardHide
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             contentContainerStyle={[

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsPremium } from '../hooks/queries';
@@ -17,7 +17,9 @@ export const TAB_BAR_HEIGHT = 62;
 
 /** Returns the distance from the bottom of the screen to the floating tab bar. */
 export function useTabBarOffset() {
-    return Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.md);
+    // The inset on iOS is taller than the home indicator; on Android it can be a row of buttons.
+    const gap = Platform.OS === 'ios' ? -spacing.sm : spacing.xs;
+    return Math.max(useSafeAreaInsets().bottom + gap, spacing.md);
 }
 
 function useContentPadding() {

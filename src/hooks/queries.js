@@ -11,11 +11,13 @@ import { DEFAULT_SETTINGS } from '../lib/schemas';
 import { LOCAL_KEY } from './queryClient';
 import { useServices } from './useServices';
 
-function useLocalQuery([name, ...args], read, options) {
+const COLLEGE_LISTS_KEY = 'collegeLists';
+
+function useLocalQuery(key, read, options) {
     const services = useServices();
     return useQuery({
-        queryKey: [LOCAL_KEY, name, ...args],
-        queryFn: () => read(services, ...args),
+        queryKey: [LOCAL_KEY, ...key],
+        queryFn: () => read(services),
         ...options,
     });
 }
@@ -26,11 +28,16 @@ function useScreenQuery(key, read) {
 }
 
 export function useCollegeSummariesQuery() {
-    return useScreenQuery(['collegeSummaries'], listCollegeSummaries);
+    return useScreenQuery([COLLEGE_LISTS_KEY, 'summaries'], listCollegeSummaries);
 }
 
 export function useCollegesWithEntriesQuery() {
-    return useScreenQuery(['collegesWithEntries'], listCollegesWithEntries);
+    return useScreenQuery([COLLEGE_LISTS_KEY, 'withEntries'], listCollegesWithEntries);
+}
+
+/** Follows an autosave, which the open visit already shows and only the lists depend on. */
+export function invalidateCollegeLists(queryClient) {
+    return queryClient.invalidateQueries({ queryKey: [LOCAL_KEY, COLLEGE_LISTS_KEY] });
 }
 
 export function usePlansQuery() {
@@ -47,7 +54,9 @@ export function useReminderPermissionQuery() {
 
 /** Not cached once its screen closes: autosave must always start from the stored entries. */
 export function useVisitQuery(collegeId) {
-    return useLocalQuery(['visit', collegeId], getVisit, { gcTime: 0 });
+    return useLocalQuery(['visit', collegeId], services => getVisit(services, collegeId), {
+        gcTime: 0,
+    });
 }
 
 export function useSettingsQuery() {

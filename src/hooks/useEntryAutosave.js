@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { saveEntries } from '../actions/colleges';
 import { createEntryAutosave } from '../lib/entryAutosave';
-import { invalidateLocalQueries } from './queryClient';
+import { invalidateCollegeLists } from './queries';
 import { useAppStateListener } from './useAppStateListener';
 import { useOverlay } from './useOverlay';
 import { useServices } from './useServices';
@@ -18,8 +18,7 @@ export function useEntryAutosave(collegeId, storedEntries) {
     const [autosave] = useState(() =>
         createEntryAutosave(storedEntries, async entries => {
             await saveEntries(services, collegeId, entries);
-            // The store already shows the edit; other screens refetch when they regain focus.
-            invalidateLocalQueries(queryClient, { refetchType: 'none' });
+            invalidateCollegeLists(queryClient);
         }),
     );
 
@@ -40,9 +39,13 @@ export function useSaveBeforeLeaving(autosave) {
     const navigation = useNavigation();
     const { confirm } = useOverlay();
     const runTask = useTask();
-    const isDirty = useStore(autosave, state => state.isDirty);
+    // A rating is already being written, and each change of this flag re-renders the navigator.
+    const shouldHold = useStore(
+        autosave,
+        state => state.hasUnsavedNote || state.saveError !== null,
+    );
 
-    usePreventRemove(isDirty, ({ data }) =>
+    usePreventRemove(shouldHold, ({ data }) =>
         runTask('Couldn’t leave this journal', async () => {
             const { flushEntries, discardEdits } = autosave.getState();
             if (!(await flushEntries())) {

@@ -1,5 +1,5 @@
 /** The backup document; docs/backup-format.md describes it. */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { InvalidBackupError } from './errors';
 import {

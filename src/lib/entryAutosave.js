@@ -6,6 +6,8 @@ import { PROMPT_KEYS } from './prompts';
 export const AUTOSAVE_DELAY_MS = 500;
 export const AUTOSAVE_MAX_DELAY_MS = 2000;
 
+const SAVED_STATE = { isDirty: false, hasUnsavedNote: false, saveError: null };
+
 function indexEntries(storedEntries) {
     return Object.fromEntries(
         PROMPT_KEYS.map(promptKey => {
@@ -20,8 +22,8 @@ function indexEntries(storedEntries) {
  * Creates the store of one open visit. It reads storedEntries once and is the source of truth
  * from then on, so no refetch can overwrite an edit.
  *
- * State: `entries` by prompt key; `isDirty` while an edit is unwritten; `saveError` from a failed
- * write until the next successful one.
+ * State: `entries` by prompt key; `isDirty` while an edit is unwritten; `hasUnsavedNote` when a
+ * note is among those edits; `saveError` from a failed write until the next successful one.
  *
  * @param {(entries: object[]) => Promise<void>} writeEntries Must apply writes in call order.
  */
@@ -33,21 +35,21 @@ export function createEntryAutosave(storedEntries, writeEntries) {
 
     const store = createStore(() => ({
         entries: indexEntries(storedEntries),
-        isDirty: false,
-        saveError: null,
+        ...SAVED_STATE,
         setRating(promptKey, rating) {
             editEntry(promptKey, { rating });
             flushEntries();
         },
         setNote(promptKey, note) {
             editEntry(promptKey, { note });
+            store.setState({ hasUnsavedNote: true });
             scheduleFlush();
         },
         flushEntries,
         discardEdits() {
             scheduleFlush.cancel();
             unsavedEntries.clear();
-            store.setState({ isDirty: false, saveError: null });
+            store.setState(SAVED_STATE);
         },
     }));
 
@@ -75,7 +77,7 @@ export function createEntryAutosave(storedEntries, writeEntries) {
             if (unsavedEntries.get(entry.promptKey) === entry)
                 unsavedEntries.delete(entry.promptKey);
         }
-        store.setState({ isDirty: unsavedEntries.size > 0, saveError: null });
+        store.setState(unsavedEntries.size > 0 ? { saveError: null } : SAVED_STATE);
         return true;
     }
 

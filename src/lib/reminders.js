@@ -4,6 +4,9 @@ import { getPlanStatus } from './plans';
 /** Below the pending-notification limits of iOS (64) and Android (50). */
 export const MAX_SCHEDULED_REMINDERS = 48;
 
+/** How late Android may deliver an inexact alarm. */
+const MAX_DELIVERY_DELAY_MS = 60 * 60 * 1000;
+
 /** Returns the evening-before and morning-of instants that are later than now, ascending. */
 export function getReminderDates(planDate, settings, now) {
     return [
@@ -35,6 +38,12 @@ export function getDueReminders(plans, settings, now) {
         )
         .sort((a, b) => a.date - b.date)
         .slice(0, MAX_SCHEDULED_REMINDERS);
+}
+
+/** Returns the reminders whose time has just passed, and which Android may yet deliver. */
+export function getLateReminders(plans, settings, now) {
+    const earliestDate = new Date(now - MAX_DELIVERY_DELAY_MS);
+    return getDueReminders(plans, settings, earliestDate).filter(({ date }) => date <= now);
 }
 
 export function isSameReminder(a, b) {

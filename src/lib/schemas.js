@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_COMPARED_COLLEGES } from './comparison';
 import { ValidationError } from './errors';
@@ -17,18 +17,21 @@ export function removeUnstorableCharacters(text) {
     return text.replace(/[\0\uFEFF]/g, '');
 }
 
-const text = z.string().overwrite(removeUnstorableCharacters);
-const id = z.guid();
-const date = z.iso.date('Choose a date.');
-const time = z.iso.time({ precision: -1 });
-const timestamp = z.iso.datetime();
-const note = text.max(MAX_NOTE_LENGTH);
-const nullableCount = z.int().nonnegative().nullable();
+const text = z.string().transform(removeUnstorableCharacters);
+const integer = z.number().int().safe();
+const id = z.string().uuid();
+const date = z.string({ message: 'Choose a date.' }).date();
+const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const timestamp = z.string().datetime();
+const note = text.pipe(z.string().max(MAX_NOTE_LENGTH));
+const nullableCount = integer.nonnegative().nullable();
+const shortText = z.string().trim().max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE);
 
 export const schoolDetailsSchema = z.object({
-    name: text.trim().min(1, 'Enter the college’s name.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
-    city: text.trim().max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
-    state: text
+    name: text.pipe(shortText.min(1, 'Enter the college’s name.')),
+    city: text.pipe(shortText),
+    state: z
+        .string()
         .trim()
         .regex(/^[a-z]{2}$/i, 'Enter the two-letter state code, like OH.')
         .toUpperCase(),
@@ -54,7 +57,7 @@ export const entrySchema = z.object({
     id,
     collegeId: id,
     promptKey: z.enum(PROMPT_KEYS),
-    rating: z.int().min(1).max(MAX_RATING).nullable(),
+    rating: integer.min(1).max(MAX_RATING).nullable(),
     note,
     updatedAt: timestamp,
 });
@@ -63,8 +66,8 @@ export const photoSchema = z.object({
     id,
     collegeId: id,
     promptKey: z.enum(PROMPT_KEYS).nullable(),
-    width: z.int().positive(),
-    height: z.int().positive(),
+    width: integer.positive(),
+    height: integer.positive(),
     createdAt: timestamp,
 });
 
@@ -78,7 +81,7 @@ export const planSchema = schoolSchema.extend({
 });
 
 export const planFormSchema = planSchema.pick({ date: true, startTime: true, note: true }).extend({
-    school: z.object(schoolSchema.shape, 'Choose a school.'),
+    school: z.object(schoolSchema.shape, { message: 'Choose a school.' }),
 });
 
 export const wishlistItemSchema = schoolSchema.extend({ id, addedAt: timestamp });
@@ -87,7 +90,7 @@ export const settingsSchema = z.object({
     eveningReminderTime: time.default('19:00'),
     morningReminderTime: time.default('08:00'),
     compareSelection: z.array(id).max(MAX_COMPARED_COLLEGES).default([]),
-    compareSeriesIndexes: z.record(id, z.int().min(0).lt(MAX_COMPARED_COLLEGES)).default({}),
+    compareSeriesIndexes: z.record(id, integer.min(0).lt(MAX_COMPARED_COLLEGES)).default({}),
     appearance: z.enum(['system', 'light', 'dark']).default('system'),
 });
 

@@ -6,6 +6,10 @@ export function getRatedEntries(entries) {
     return entries.filter(entry => entry.rating !== null);
 }
 
+export function getRatedKeys(entries) {
+    return getRatedEntries(entries).map(entry => entry.promptKey);
+}
+
 /** Returns the unrounded mean of the non-null ratings, or null when there are none. */
 export function getMeanRating(entries) {
     const ratedEntries = getRatedEntries(entries);

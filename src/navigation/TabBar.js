@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../components/TabScreen';
@@ -16,6 +16,9 @@ const TAB_ICONS = {
     Wishlist: 'bookmark',
     Settings: 'settings',
 };
+
+/** iOS has no accessibility trait for the tab role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Content fades out behind the bar, so that no cut-off text shows beneath it. */
 const FADE_LOCATIONS = [0, 0.75];
@@ -46,7 +49,7 @@ export function TabBar({ state, navigation }) {
                         return (
                             <Touchable
                                 key={route.key}
-                                role="tab"
+                                role={TAB_ROLE}
                                 label={route.name}
                                 aria-selected={isSelected}
                                 onPress={() => selectTab(route)}

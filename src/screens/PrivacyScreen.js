@@ -44,7 +44,7 @@ const SECTIONS = {
     ],
 };
 
-export function PrivacyScreen() {
+export function PrivacyScreen({ navigation }) {
     const openUrl = useOpenUrl();
     return (
         <StackScreen title="Privacy">
@@ -77,6 +77,7 @@ export function PrivacyScreen() {
                     onPress={() => openUrl(PRIVACY_POLICY_URL)}
                 />
             )}
+            <Button title="Done" onPress={navigation.goBack} />
         </StackScreen>
     );
 }

@@ -2,31 +2,32 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import { toLocalDateTime, toTimeString } from '../lib/dates';
-
-/** Any date without a daylight saving change, so that every time of day exists on it. */
-const REFERENCE_DATE = '2000-01-01';
+/**
+ * Both sides use GMT. After travel, the native picker follows the phone's new time zone while
+ * Hermes keeps the zone of its launch, so local times would be shifted by the difference.
+ */
+function getPickerProps(time, onSelect) {
+    return {
+        mode: 'time',
+        timeZoneName: 'GMT',
+        value: new Date(`2000-01-01T${time}:00Z`),
+        onValueChange: (event, date) => onSelect(date.toISOString().slice(11, 16)),
+    };
+}
 
 function IosTimePicker({ value, colorScheme, onChange }) {
     return (
         <DateTimePicker
-            mode="time"
+            {...getPickerProps(value, onChange)}
             display="spinner"
             themeVariant={colorScheme}
-            value={toLocalDateTime(REFERENCE_DATE, value)}
-            onValueChange={(event, date) => onChange(toTimeString(date))}
         />
     );
 }
 
 function AndroidTimePicker({ value, onConfirm, onCancel }) {
     const openDialog = useEffectEvent(() =>
-        DateTimePickerAndroid.open({
-            mode: 'time',
-            value: toLocalDateTime(REFERENCE_DATE, value),
-            onValueChange: (event, date) => onConfirm(toTimeString(date)),
-            onDismiss: onCancel,
-        }),
+        DateTimePickerAndroid.open({ ...getPickerProps(value, onConfirm), onDismiss: onCancel }),
     );
     useEffect(() => {
         openDialog();

@@ -33,12 +33,20 @@ function toDisplayText(text) {
  */
 export function createNotifications() {
     const pressListeners = new Set();
+    // The tap that launched the app arrives before any screen is listening.
+    let hasUnreportedPress = false;
+
+    function reportPress() {
+        hasUnreportedPress = pressListeners.size === 0;
+        pressListeners.forEach(listener => listener());
+    }
 
     async function dispatchEvent({ type }) {
-        if (type === EventType.PRESS) pressListeners.forEach(listener => listener());
+        if (type === EventType.PRESS) reportPress();
     }
 
     notifee.onBackgroundEvent(dispatchEvent);
+    notifee.onForegroundEvent(dispatchEvent);
 
     return {
         async getPermission() {
@@ -91,16 +99,10 @@ export function createNotifications() {
         /** Calls listener on each tap, including the one that launched the app. */
         addPressListener(listener) {
             pressListeners.add(listener);
-            const unsubscribe = notifee.onForegroundEvent(dispatchEvent);
-            if (Platform.OS === 'android') {
-                notifee
-                    .getInitialNotification()
-                    .then(initial => initial && dispatchEvent({ type: EventType.PRESS }));
-            }
-            return () => {
-                pressListeners.delete(listener);
-                unsubscribe();
-            };
+            if (hasUnreportedPress) reportPress();
+            if (Platform.OS === 'android')
+                notifee.getInitialNotification().then(initial => initial && reportPress());
+            return () => pressListeners.delete(listener);
         },
     };
 }

@@ -8,6 +8,8 @@ import { PAGE_MARGIN_POINTS } from '../lib/pdf/stylesheet';
 
 /** `margins` is read only on iOS; Android takes its margins from CSS. The page is US Letter. */
 const PAGE_OPTIONS = {
+    // Android would otherwise apply the phone's text size to the document.
+    textZoom: 100,
     margins: {
         top: PAGE_MARGIN_POINTS,
         right: PAGE_MARGIN_POINTS,

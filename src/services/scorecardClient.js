@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { normalizeQuery, rankSchools } from '../lib/schoolSearch';
 import { MAX_NAME_LENGTH } from '../lib/schemas';
@@ -11,10 +11,10 @@ const PAGE_SIZE = 20;
 const SETTINGS_BY_LOCALE_GROUP = { 1: 'city', 2: 'suburb', 3: 'town', 4: 'rural' };
 
 // An absent or out-of-range fact is unknown; it does not invalidate the school.
-const optionalCount = z.int().nonnegative().nullable().catch(null);
+const optionalCount = z.number().int().nonnegative().nullable().catch(null);
 
 const resultSchema = z.object({
-    id: z.int(),
+    id: z.number().int(),
     'school.name': z.string().trim().min(1),
     'school.alias': z.string().nullable().catch(null),
     'school.city': z.string().catch(''),

@@ -1,25 +1,6 @@
 import { createTaskQueue } from '../lib/taskQueue';
 import { migrateDatabase } from './migrations';
-
-async function runTransaction(connection, operation) {
-    let result;
-    let operationError;
-    try {
-        await connection.withTransactionAsync(async () => {
-            try {
-                result = await operation(connection);
-            } catch (error) {
-                operationError = error;
-                throw error;
-            }
-        });
-    } catch (transactionError) {
-        // After SQLITE_FULL the transaction is already rolled back, and the library's own
-        // ROLLBACK fails with an error that would hide the cause.
-        throw operationError ?? transactionError;
-    }
-    return result;
-}
+import { runTransaction } from './transaction';
 
 /**
  * Creates the database service: one connection, opened and migrated on first use, behind a queue.

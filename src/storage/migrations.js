@@ -1,4 +1,5 @@
 import { DatabaseVersionError } from '../lib/errors';
+import { runTransaction } from './transaction';
 
 // A released migration never changes, so it uses no constant from outside this file.
 const V1_DATE_PATTERN = "'[0-9][0-9][0-9][0-9]-[01][0-9]-[0-3][0-9]'";
@@ -93,7 +94,7 @@ export async function migrateDatabase(connection) {
         throw new DatabaseVersionError(storedVersion, MIGRATIONS.length);
 
     for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
-        await connection.withTransactionAsync(() =>
+        await runTransaction(connection, () =>
             connection.execAsync(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1};`),
         );
     }

@@ -1,3 +1,4 @@
+import notifee from '@notifee/react-native';
 import { render, screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppRegistry } from 'react-native';
@@ -18,6 +19,7 @@ let RootComponent;
 beforeAll(async () => {
     const { Database } = await initSqlJs();
     openDatabaseAsync.mockResolvedValue(createSqlJsConnection(new Database()));
+    notifee.getInitialNotification.mockResolvedValue(null);
     const registerSpy = jest.spyOn(AppRegistry, 'registerComponent');
     require('../../index');
     RootComponent = registerSpy.mock.calls.find(([name]) => name === 'main')[1]();
@@ -30,8 +32,8 @@ beforeEach(async () => {
     await flushUpdates();
 });
 
-test('the production entry mounts with the real adapters', () => {
-    expect(screen.getByText('No visits yet')).toBeOnTheScreen();
+test('the production entry mounts with the real adapters', async () => {
+    expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
 });
 
 test('without the billing module the store is unavailable', async () => {

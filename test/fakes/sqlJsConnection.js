@@ -19,17 +19,5 @@ export function createSqlJsConnection(sqlDatabase) {
         runAsync: async (sql, parameters) => void selectRows(sql, parameters),
         getAllAsync: async (sql, parameters) => selectRows(sql, parameters),
         getFirstAsync: async (sql, parameters) => selectRows(sql, parameters)[0] ?? null,
-
-        /** As in expo-sqlite: the task's result is discarded, and a failed ROLLBACK hides its error. */
-        async withTransactionAsync(task) {
-            try {
-                await this.execAsync('BEGIN');
-                await task();
-                await this.execAsync('COMMIT');
-            } catch (error) {
-                sqlDatabase.exec('ROLLBACK');
-                throw error;
-            }
-        },
     };
 }

@@ -53,6 +53,19 @@ test('a note typed 100 ms before going back is there on reopening', async () => 
     expect(getDiningNote()).toHaveDisplayValue('Good pasta bar');
 });
 
+test('a rating whose write finishes after going back reaches the Journal', async () => {
+    let finishWrite;
+    phone.device.beforeCall = (name, sql) =>
+        sql === 'COMMIT' && new Promise(resolve => (finishWrite = resolve));
+    await press('Dining: 4 stars', 'radio');
+    await press('Back');
+
+    phone.device.beforeCall = () => {};
+    await emitEvent(finishWrite);
+
+    expect(screen.getByRole('button', { name: /Overall score 4\.0/ })).toBeOnTheScreen();
+});
+
 test('a process death during continuous typing loses at most 2 s of text', async () => {
     for (let length = 1; length <= 50; length += 1) {
         typeText('Dining note', 'x'.repeat(length));

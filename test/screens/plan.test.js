@@ -192,5 +192,5 @@ test('tapping a reminder opens Plan', async () => {
 
     await emitEvent(notifications.emitPress);
 
-    expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+    expect(screen.getByLabelText('Plan')).toBeSelected();
 });

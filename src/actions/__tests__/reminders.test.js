@@ -103,6 +103,15 @@ test('starting the journal cancels the plan’s remaining reminders', async () =
     expect(await listScheduled('id')).toEqual([]);
 });
 
+test('opening the app just after a reminder’s time does not cancel its late delivery', async () => {
+    await storePlan(services, { date: '2027-03-16' });
+    device.now = new Date('2027-03-16T08:05');
+
+    await syncReminders(services);
+
+    expect(await listScheduled('date')).toEqual([new Date('2027-03-16T08:00')]);
+});
+
 test('Delete all data cancels every reminder', async () => {
     await storePlan(services);
 

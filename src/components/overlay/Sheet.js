@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
@@ -54,6 +55,8 @@ export function Sheet({
         return true;
     });
 
+    useAnnouncement(title);
+
     useEffect(() => system.addBackListener(() => consumeBack()), [system]);
 
     useEffect(() => {
@@ -67,6 +70,8 @@ export function Sheet({
         <View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
+            collapsable={false}
             aria-label={title}
             onAccessibilityEscape={onCancel}
             style={StyleSheet.absoluteFill}

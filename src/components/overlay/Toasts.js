@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { describeError } from '../../lib/errors';
@@ -10,17 +10,16 @@ import { TAB_BAR_HEIGHT, useTabBarOffset } from '../TabScreen';
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
 
-/** Shows and announces a toast; `notice` holds the props of Notice. */
+/** Shows a toast; `notice` holds the props of Notice. */
 export function showToast(notice) {
     const isImportant = notice.action || notice.tone === 'error';
+    // The library moves a toast above the keyboard only on iOS.
+    if (isImportant) Keyboard.dismiss();
     Toast.show({
         type: 'notice',
         props: notice,
         visibilityTime: isImportant ? LONG_DURATION_MS : SHORT_DURATION_MS,
     });
-    AccessibilityInfo.announceForAccessibility(
-        [notice.title, notice.message].filter(Boolean).join('. '),
-    );
 }
 
 export function hideToast() {

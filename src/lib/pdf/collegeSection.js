@@ -13,13 +13,12 @@ import { markup } from './html';
 
 const STAR_PATH = 'M10 1l2.7 6 6.5.6-4.9 4.4 1.4 6.4L10 15l-5.7 3.4 1.4-6.4L.8 7.6 7.3 7z';
 
-/** Draws the scene twice, mirrored, because a page is wider than a phone's card. */
 export function renderCover(setting, paletteName) {
     const { skyColors, paths } = getCoverDrawing(setting, paletteName);
     const scene = paths.map(({ d, fill }) => markup`<path d="${d}" fill="${fill}"/>`);
     return markup`
         <svg class="cover" style="background: linear-gradient(${skyColors.join()})"
-            viewBox="0 64 ${COVER_WIDTH} ${COVER_HEIGHT - 64}" preserveAspectRatio="xMidYMax slice">${scene}</svg>`;
+            viewBox="0 0 ${COVER_WIDTH} ${COVER_HEIGHT}" preserveAspectRatio="xMidYMax slice">${scene}</svg>`;
 }
 
 function renderStars(rating) {
@@ -63,9 +62,9 @@ export function renderCollege(college) {
             markup`<div><p class="figure">${value}</p><p class="muted">${label}</p></div>`,
     );
     return markup`
-        ${renderCover(college.setting, getPaletteName(college.id))}
         <div class="title">
-            <div>
+            ${renderCover(college.setting, getPaletteName(college.id))}
+            <div class="name">
                 <h2>${college.name}</h2>
                 <p class="muted">${joinDetails(formatLocationAndSetting(college), `Visited ${formatDate(college.visitDate, 'MMMM d, yyyy')}`)}</p>
             </div>

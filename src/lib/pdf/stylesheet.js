@@ -19,8 +19,10 @@ export function buildStylesheet({ titleFontBase64, cssPageMargin }) {
         .accent { color: ${colors.accentText}; }
         .masthead { display: flex; justify-content: space-between; align-items: baseline; margin-bottom: 10pt; }
         .wordmark { font-size: 13pt; }
-        .cover { display: block; width: 100%; height: 118pt; border-radius: 12pt; margin-bottom: 14pt; }
-        .title { display: flex; gap: 14pt; align-items: center; justify-content: space-between; }
+        .cover { display: block; width: 100%; height: 214pt; border-radius: 12pt; margin-bottom: 14pt; }
+        .title { display: flex; gap: 14pt; align-items: center; }
+        .title .cover { flex: none; width: 156pt; height: 96pt; margin: 0; }
+        .name { flex: 1; }
         .score { flex: none; width: 54pt; padding: 14pt 0; border-radius: 12pt; font-size: 22pt; text-align: center; background: linear-gradient(110deg, ${colors.accentGradient.join()}); }
         td .score { width: 38pt; padding: 5pt 0; margin-left: auto; border-radius: 8pt; font-size: 13pt; }
         .facts { display: flex; gap: 8pt; margin: 12pt 0; }

@@ -13,22 +13,20 @@ import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../lib/dates';
 import { joinDetails } from '../../lib/format';
 import { formatLocation } from '../../lib/schools';
-import { getOverallScore } from '../../lib/scores';
+import { getOverallScore, getRatedKeys } from '../../lib/scores';
 import { radius, spacing } from '../../theme/tokens';
 
 export const CollegeCard = memo(function CollegeCard({ college }) {
     const navigation = useNavigation();
     const score = getOverallScore(college.entries);
+    const ratedKeys = getRatedKeys(college.entries);
     const detail = joinDetails(formatLocation(college), formatDate(college.visitDate));
 
     return (
         <Touchable
-            label={[
-                college.name,
-                detail,
-                describeScore(score),
-                describeProgress(college.entries),
-            ].join(', ')}
+            label={[college.name, detail, describeScore(score), describeProgress(ratedKeys)].join(
+                ', ',
+            )}
             onPress={() => navigation.navigate('Visit', { collegeId: college.id })}
         >
             <Card isPadded={false}>
@@ -53,7 +51,7 @@ export const CollegeCard = memo(function CollegeCard({ college }) {
                         <SchoolHeading school={college} detail={detail} />
                         <ScoreTile score={score} borderColor="surface" style={styles.score} />
                     </Row>
-                    <RatedProgress entries={college.entries} />
+                    <RatedProgress ratedKeys={ratedKeys} />
                 </Column>
             </Card>
         </Touchable>

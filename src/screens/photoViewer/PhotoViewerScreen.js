@@ -8,6 +8,7 @@ import { Row } from '../../components/Layout';
 import { BackButton } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import { useVisitQuery } from '../../hooks/queries';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeletePhoto } from '../../hooks/usePhotos';
 import { getPromptTitle } from '../../lib/prompts';
 import { createThemedStyles } from '../../theme/ThemeProvider';
@@ -28,6 +29,8 @@ export function PhotoViewerScreen({ navigation, route: { params } }) {
     );
     const index = Math.min(requestedIndex, photos.length - 1);
     const isEmpty = photos.length === 0;
+    const position = `${index + 1} of ${photos.length}`;
+    useAnnouncement(!isEmpty && `Photo ${position}`);
 
     useEffect(() => {
         if (isEmpty) navigation.goBack();
@@ -65,14 +68,8 @@ export function PhotoViewerScreen({ navigation, route: { params } }) {
                     disabled={index === 0}
                     onPress={() => setIndex(index - 1)}
                 />
-                <Text
-                    aria-live="polite"
-                    variant="bodyStrong"
-                    color="onImage"
-                    isCompact
-                    style={styles.caption}
-                >
-                    {index + 1} of {photos.length}
+                <Text variant="bodyStrong" color="onImage" isCompact style={styles.caption}>
+                    {position}
                 </Text>
                 <IconButton
                     variant="viewer"

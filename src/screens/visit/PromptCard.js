@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -36,13 +36,11 @@ function PromptNote({ prompt, autosave }) {
 
 function PromptRating({ prompt, autosave }) {
     const rating = useStore(autosave, state => state.entries[prompt.key].rating);
-    return (
-        <StarRating
-            title={prompt.title}
-            rating={rating}
-            onChange={value => autosave.getState().setRating(prompt.key, value)}
-        />
+    const setRating = useCallback(
+        value => autosave.getState().setRating(prompt.key, value),
+        [autosave, prompt.key],
     );
+    return <StarRating title={prompt.title} rating={rating} onChange={setRating} />;
 }
 
 export const PromptCard = memo(function PromptCard({ prompt, number, autosave, ...photoProps }) {

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '../../components/Icon';
@@ -7,8 +5,6 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { describeError } from '../../lib/errors';
-
-const ERROR_TITLE = 'Couldn’t save. Your note is still here.';
 
 const STATUSES = {
     saved: { text: 'Saved', icon: 'checkmark-circle', color: 'success' },
@@ -35,17 +31,11 @@ export function SaveStatus({ autosave }) {
 
 export function SaveErrorNotice({ autosave, style }) {
     const saveError = useStore(autosave, state => state.saveError);
-    const hasError = saveError !== null;
-
-    useEffect(() => {
-        if (hasError) AccessibilityInfo.announceForAccessibility(ERROR_TITLE);
-    }, [hasError]);
-
-    if (!hasError) return null;
+    if (!saveError) return null;
     return (
         <Notice
             tone="error"
-            title={ERROR_TITLE}
+            title="Couldn’t save. Your note is still here."
             message={describeError(saveError)}
             action={{ label: 'Retry', onPress: autosave.getState().flushEntries }}
             style={style}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
     useAnimatedStyle,
@@ -17,13 +18,13 @@ import { formatCount } from '../../lib/format';
 import { RATING_LABELS, RATINGS } from '../../lib/prompts';
 import { spacing } from '../../theme/tokens';
 
-function Star({ label, isFilled, isSelected, onPress }) {
+const Star = memo(function Star({ value, label, isFilled, isSelected, onSelect }) {
     const { haptics } = useServices();
     const scale = useSharedValue(1);
     const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
     function selectStar() {
-        onPress();
+        onSelect(value);
         haptics.playLightImpact();
         scale.set(
             withSequence(
@@ -50,7 +51,7 @@ function Star({ label, isFilled, isSelected, onPress }) {
             </Animated.View>
         </Touchable>
     );
-}
+});
 
 export function StarRating({ title, rating, onChange }) {
     return (
@@ -63,7 +64,8 @@ export function StarRating({ title, rating, onChange }) {
                             label={`${title}: ${formatCount(value, 'star')}`}
                             isFilled={value <= rating}
                             isSelected={value === rating}
-                            onPress={() => onChange(value)}
+                            value={value}
+                            onSelect={onChange}
                         />
                     ))}
                 </View>

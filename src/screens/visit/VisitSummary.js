@@ -7,19 +7,15 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { RatedProgress } from '../../components/RatedProgress';
 import { Text } from '../../components/Text';
-import { PROMPT_KEYS } from '../../lib/prompts';
 import { IconTile } from '../../components/Tile';
+import { getRatedKeys } from '../../lib/scores';
 
 function LiveProgress({ autosave }) {
-    const ratings = useStore(
+    const ratedKeys = useStore(
         autosave,
-        useShallow(state => PROMPT_KEYS.map(key => state.entries[key].rating)),
+        useShallow(state => getRatedKeys(Object.values(state.entries))),
     );
-    return (
-        <RatedProgress
-            entries={PROMPT_KEYS.map((promptKey, index) => ({ promptKey, rating: ratings[index] }))}
-        />
-    );
+    return <RatedProgress ratedKeys={ratedKeys} />;
 }
 
 /** The card after the last prompt: what is rated so far, and a way back within thumb reach. */

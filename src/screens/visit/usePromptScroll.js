@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import sum from 'lodash/sum';
 import { useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,7 +15,6 @@ const ACTIVE_DISTANCE = 80;
  * N + 1 is prompt N. Offsets are sums of heights, because a section moves when one above it grows.
  */
 export function usePromptScroll() {
-    const navigation = useNavigation();
     const scrollRef = useRef(null);
     const sectionHeightsRef = useRef([]);
     const isMotionReduced = useReducedMotion();
@@ -29,7 +27,6 @@ export function usePromptScroll() {
     }
 
     function onScroll({ nativeEvent: { contentOffset } }) {
-        if (!navigation.isFocused()) return;
         const passedCount = PROMPTS.filter(
             (_, index) => getPromptOffset(index) <= contentOffset.y + ACTIVE_DISTANCE,
         ).length;

@@ -17,10 +17,10 @@ function renderPicker(props) {
         : screen.UNSAFE_getByType(DateTimePicker).props;
 }
 
-test('opens at the given local time', () => {
-    const { mode, value } = renderPicker();
+test('opens at the given time, in a zone that travel cannot change', () => {
+    const { timeZoneName, value } = renderPicker();
 
-    expect([mode, value.getHours(), value.getMinutes()]).toEqual(['time', 19, 0]);
+    expect([timeZoneName, value.getUTCHours(), value.getUTCMinutes()]).toEqual(['GMT', 19, 0]);
 });
 
 test('reports the chosen time as HH:mm', () => {
@@ -29,7 +29,7 @@ test('reports the chosen time as HH:mm', () => {
         [Platform.OS === 'android' ? 'onConfirm' : 'onChange']: listener,
     });
 
-    onValueChange({}, new Date('2000-01-01T07:05'));
+    onValueChange({}, new Date('2000-01-01T07:05Z'));
 
     expect(listener).toHaveBeenCalledWith('07:05');
 });

@@ -22,7 +22,9 @@ const { AlarmType, default: notifee, EventType } = require('@notifee/react-nativ
 const { createNotifications } = require('../notifications');
 
 const isAndroid = Platform.OS === 'android';
+const eventSpy = jest.spyOn(notifee, 'onForegroundEvent');
 const notifications = createNotifications();
+const [dispatchEvent] = eventSpy.mock.lastCall;
 
 function buildReminder(overrides) {
     return {
@@ -80,15 +82,22 @@ test.each([
     expect(await notifications.getPermission()).toBe(expectedPermission);
 });
 
-test('reports a press, and no other event', async () => {
-    const eventSpy = jest.spyOn(notifee, 'onForegroundEvent');
+test('ignores an event that is not a press', async () => {
     const listener = jest.fn();
     const unsubscribe = notifications.addPressListener(listener);
-    const [dispatchEvent] = eventSpy.mock.lastCall;
 
     await dispatchEvent({ type: EventType.DELIVERED });
-    await dispatchEvent({ type: EventType.PRESS });
     unsubscribe();
+
+    expect(listener).not.toHaveBeenCalled();
+});
+
+test('reports a press that arrived before its listener, once', async () => {
+    const listener = jest.fn();
+    await dispatchEvent({ type: EventType.PRESS });
+
+    notifications.addPressListener(listener)();
+    notifications.addPressListener(listener)();
 
     expect(listener).toHaveBeenCalledTimes(1);
 });

@@ -51,6 +51,15 @@ test('reports a full disk rather than the failed ROLLBACK that follows it', asyn
     await expect(transaction).rejects.toThrow('database or disk is full');
 });
 
+test('reports a full disk that fails the COMMIT', async () => {
+    device.beforeCall = (name, sql) => {
+        if (sql === 'COMMIT') throw new Error('database or disk is full');
+        if (sql === 'ROLLBACK') throw new Error('cannot rollback - no transaction is active');
+    };
+
+    await expect(storeCollege(services)).rejects.toThrow('database or disk is full');
+});
+
 test('refuses a database of a newer version and leaves it unchanged', async () => {
     await executeSql('PRAGMA user_version = 99');
     const expectedBytes = device.exportDatabase();

@@ -81,7 +81,7 @@ function buildLargeSeed(count = 200) {
     };
 }
 
-/** The cases that break layouts: a very long name, equal names and scores, and missing axes. */
+/** The cases that break layouts: a very long name, equal names and scores, missing axes and files. */
 function buildEdgeSeed() {
     const visit = {
         name: LONG_NAME,
@@ -91,7 +91,7 @@ function buildEdgeSeed() {
     };
     return {
         visits: [
-            visit,
+            { ...visit, photoPromptKeys: ['dining'] },
             { ...visit, name: 'Duke University' },
             { ...visit, name: 'Duke University' },
         ],

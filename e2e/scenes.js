@@ -101,6 +101,9 @@ const SCENES = {
         await app.pressInSheet('Not now');
         await app.scrollTo(app.getText('That’s the tour'));
         await capture('end');
+        await app.fill('Final Verdict note', 'So much to say. '.repeat(625));
+        await app.scrollTo(app.getText('This note is full'));
+        await capture('note-full');
         await app.press('More options');
         await app.pressInSheet('Edit details');
         await capture('edit');
@@ -121,6 +124,16 @@ const SCENES = {
         await app.addPhotos('Dining', Array(6).fill(PHOTO_PATH));
         await app.expectText('This college has all 10 photos');
         await capture('limit');
+    },
+
+    async missingPhoto(app, capture) {
+        await app.open('seed=edge');
+        await app.press(/^The Northwestern/);
+        await app.scrollTo(app.getText('Missing'));
+        await capture('strip');
+        await app.press('Dining photo 1');
+        await app.expectText('file is missing');
+        await capture('viewer');
     },
 
     async saveFailure(app, capture) {

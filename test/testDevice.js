@@ -38,7 +38,7 @@ function interceptCalls(device, target) {
  * A phone: real SQL, real files, and the state of its store and notification center. `launch()`
  * returns the services of a new process, so whatever only an earlier one held in memory is lost.
  */
-export async function createTestDevice({ clock, databaseBytes } = {}) {
+async function createTestDevice({ clock, databaseBytes } = {}) {
     const { Database } = await sqlJsPromise;
     const keyValues = new Map();
     let sqlDatabase = new Database(databaseBytes);

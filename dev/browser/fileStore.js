@@ -13,9 +13,7 @@ async function startFileWorker() {
 }
 
 export async function fetchBlob(uri) {
-    const response = await fetch(uri);
-    if (!response.ok) throw new Error(`file at ${uri} responded with status ${response.status}`);
-    return response.blob();
+    return (await fetch(uri)).blob();
 }
 
 export function encodeBase64(blob) {

@@ -56,8 +56,9 @@ export async function seedJournal(services, { seed, count }) {
         await paintAll(PHOTO_ENCODING),
         await paintAll(THUMBNAIL_ENCODING),
     ];
+    const photosWithFiles = seed === 'edge' ? [] : records.photos;
     await setMany(
-        records.photos.flatMap(({ fileName }, index) => [
+        photosWithFiles.flatMap(({ fileName }, index) => [
             [getPhotoPath(fileName), photoBlobs[index % PHOTO_SCENES.length]],
             [getPhotoPath(getThumbnailName(fileName)), thumbnailBlobs[index % PHOTO_SCENES.length]],
         ]),

@@ -12,7 +12,8 @@ async function serveFile(path) {
     const database = await toPromise(indexedDB.open('keyval-store'));
     const blob = await toPromise(database.transaction('keyval').objectStore('keyval').get(path));
     database.close();
-    return new Response(blob, { status: blob ? 200 : 404 });
+    // An empty body fails to decode as a missing file does, without logging a 404.
+    return new Response(blob);
 }
 
 self.addEventListener('install', () => self.skipWaiting());

@@ -1,7 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useRef } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsPremium } from '../hooks/queries';
@@ -12,23 +9,6 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Pill } from './Pill';
 import { Text } from './Text';
-
-export const TAB_BAR_HEIGHT = 62;
-
-/** Returns the distance from the bottom of the screen to the floating tab bar. */
-export function useTabBarOffset() {
-    // The inset on iOS is taller than the home indicator; on Android it can be a row of buttons.
-    const gap = Platform.OS === 'ios' ? -spacing.sm : spacing.xs;
-    return Math.max(useSafeAreaInsets().bottom + gap, spacing.md);
-}
-
-function useContentPadding() {
-    return {
-        paddingTop: spacing.xs,
-        paddingHorizontal: spacing.lg,
-        paddingBottom: useTabBarOffset() + TAB_BAR_HEIGHT + spacing.lg,
-    };
-}
 
 /** A + button, preceded by "2 of 3" while a limit applies. */
 export function AddAction({ label, limitName, count, onPress }) {
@@ -68,42 +48,8 @@ export function TabScreen({ title, action, children }) {
     );
 }
 
-export function TabScrollView({ children }) {
-    const styles = useStyles();
-    const scrollRef = useRef(null);
-    useScrollToTop(scrollRef);
-    return (
-        <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, useContentPadding()]}>
-            {children}
-        </ScrollView>
-    );
-}
-
-function ItemSeparator() {
-    return <View style={useStyles().separator} />;
-}
-
-/** A virtualized list of items that each have an `id`. */
-export function TabList(props) {
-    const listRef = useRef(null);
-    useScrollToTop(listRef);
-    return (
-        <FlashList
-            ref={listRef}
-            keyExtractor={item => item.id}
-            ItemSeparatorComponent={ItemSeparator}
-            contentContainerStyle={useContentPadding()}
-            // Otherwise an item added at the top would be inserted above the visible area.
-            maintainVisibleContentPosition={{ disabled: true }}
-            {...props}
-        />
-    );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
     screen: { flex: 1, backgroundColor: colors.background },
     header: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
     usage: { backgroundColor: colors.surface },
-    content: { flexGrow: 1, gap: spacing.md },
-    separator: { height: spacing.md },
 }));

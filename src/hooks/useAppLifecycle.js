@@ -13,7 +13,7 @@ import { useOverlay } from './useOverlay';
 import { useServices } from './useServices';
 
 /** The cleanup lists every photo file, so it waits until the first screen is in use. */
-export const FILE_CLEANUP_DELAY_MS = 5000;
+const FILE_CLEANUP_DELAY_MS = 5000;
 
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 

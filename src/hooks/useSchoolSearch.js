@@ -5,7 +5,7 @@ import { searchSchools } from '../actions/search';
 import { MIN_QUERY_LENGTH } from '../lib/schoolSearch';
 import { useServices } from './useServices';
 
-export const SEARCH_DEBOUNCE_MS = 400;
+const SEARCH_DEBOUNCE_MS = 400;
 
 function getSearchStatus(query, debouncedQuery, searchQuery) {
     if (query.length < MIN_QUERY_LENGTH) return 'idle';

@@ -30,6 +30,7 @@ export function useSchoolSelection({ purpose, collegeId }) {
             navigation.popTo('PlanForm', { school }, { merge: true });
         },
         async facts(school) {
+            await confirmAddition(school, { shouldCheckWishlist: false });
             await runAction(attachSchool, collegeId, school);
             navigation.goBack();
             showToast({ tone: 'success', title: 'School facts added' });

@@ -11,8 +11,8 @@ import {
     wishlistItemSchema,
 } from './schemas';
 
-export const BACKUP_FORMAT = 'quadnotes-backup';
-export const BACKUP_VERSION = 1;
+const BACKUP_FORMAT = 'quadnotes-backup';
+const BACKUP_VERSION = 1;
 
 export const MAX_BACKUP_BYTES = 4_000_000_000;
 export const MAX_RECORD_BYTES = 20_000_000;

@@ -8,10 +8,6 @@ export function toDateString(dateTime) {
     return format(dateTime, 'yyyy-MM-dd');
 }
 
-export function toTimeString(dateTime) {
-    return format(dateTime, 'HH:mm');
-}
-
 /** Returns the local instant of date and time. `new Date(date)` would parse it as UTC. */
 export function toLocalDateTime(date, time = '00:00') {
     return parseISO(`${date}T${time}`);

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { PROMPT_KEYS } from './prompts';
 
-export const AUTOSAVE_DELAY_MS = 500;
-export const AUTOSAVE_MAX_DELAY_MS = 2000;
+const AUTOSAVE_DELAY_MS = 500;
+const AUTOSAVE_MAX_DELAY_MS = 2000;
 
 const SAVED_STATE = { isDirty: false, hasUnsavedNote: false, saveError: null };
 

@@ -2,7 +2,7 @@ import round from 'lodash/round';
 
 import { roundScore } from './scores';
 
-export const UNKNOWN_VALUE = '—';
+const UNKNOWN_VALUE = '—';
 
 const numberFormat = new Intl.NumberFormat('en-US');
 

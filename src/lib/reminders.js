@@ -2,7 +2,7 @@ import { formatTime, shiftDate, toDateString, toLocalDateTime } from './dates';
 import { getPlanStatus } from './plans';
 
 /** Below the pending-notification limits of iOS (64) and Android (50). */
-export const MAX_SCHEDULED_REMINDERS = 48;
+const MAX_SCHEDULED_REMINDERS = 48;
 
 /** How late Android may deliver an inexact alarm. */
 const MAX_DELIVERY_DELAY_MS = 60 * 60 * 1000;

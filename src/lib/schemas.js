@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod/v3';
 
 import { MAX_COMPARED_COLLEGES } from './comparison';
@@ -22,7 +23,13 @@ const integer = z.number().int().safe();
 const id = z.string().uuid();
 const date = z.string({ message: 'Choose a date.' }).date();
 const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
-const timestamp = z.string().datetime();
+// Timestamps are sorted as text, so every offset is converted to one UTC form.
+const timestamp = z
+    .string()
+    .regex(/[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/)
+    .transform(value => parseISO(value))
+    .pipe(z.date())
+    .transform(instant => instant.toISOString());
 const note = text.pipe(z.string().max(MAX_NOTE_LENGTH));
 const nullableCount = integer.nonnegative().nullable();
 const shortText = z.string().trim().max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE);

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
-import { TAB_BAR_HEIGHT, useTabBarOffset } from '../components/TabScreen';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '../components/TabContent';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';

@@ -119,6 +119,7 @@ test.each([
         'indentation and CRLF',
         text => `${JSON.stringify(JSON.parse(text), null, '\t')}\n`.replaceAll('\n', '\r\n'),
     ],
+    ['timestamps in another offset', text => text.replaceAll('T19:00:00.000Z', ' 14:00:00-05:00')],
     ['reversed key order', text => JSON.stringify(JSON.parse(text, reverseKeys))],
     [
         'unknown keys',

@@ -62,6 +62,11 @@ test.each([
         'College 2 has an invalid visitDate',
     ],
     ['a college without a name', setValue('colleges.0.name', undefined), 'College 1 has no name.'],
+    [
+        'a timestamp without a zone',
+        setValue('plans.0.createdAt', '2027-03-15T12:00:00'),
+        'invalid createdAt',
+    ],
     ['a null record', setValue('plans.0', null), 'Planned visit 1 is not a record.'],
     [
         'a duplicate id',

@@ -5,7 +5,7 @@ import { describeError } from '../../lib/errors';
 import { createThemedStyles, ThemeProvider } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { Notice } from '../Notice';
-import { TAB_BAR_HEIGHT, useTabBarOffset } from '../TabScreen';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '../TabContent';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;

@@ -1,6 +1,7 @@
 import { EmptyState } from '../../components/EmptyState';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { TabScreen, TabScrollView } from '../../components/TabScreen';
+import { TabScrollView } from '../../components/TabContent';
+import { TabScreen } from '../../components/TabScreen';
 import { useCollegesWithEntriesQuery } from '../../hooks/queries';
 import { countRatedColleges } from '../../lib/insights';
 import { Comparison } from './Comparison';

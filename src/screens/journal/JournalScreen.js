@@ -1,6 +1,5 @@
-import { EmptyState } from '../../components/EmptyState';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { AddAction, TabList, TabScreen, TabScrollView } from '../../components/TabScreen';
+import { TabQueryList } from '../../components/TabContent';
+import { AddAction, TabScreen } from '../../components/TabScreen';
 import { useCollegeSummariesQuery } from '../../hooks/queries';
 import { useAddFlow } from '../../hooks/useAddFlow';
 import { CollegeCard } from './CollegeCard';
@@ -12,7 +11,17 @@ function renderCollege({ item }) {
 export function JournalScreen() {
     const query = useCollegeSummariesQuery();
     const { addCollege } = useAddFlow();
-    const colleges = query.isSuccess ? query.data : [];
+    const emptyState = {
+        illustration: { setting: 'town', paletteName: 'sunset' },
+        title: 'No visits yet',
+        message: 'Rate each stop of the tour while it’s fresh. Everything stays on your phone.',
+        action: {
+            title: 'Add College',
+            label: 'Add College, your first visit',
+            icon: 'add',
+            onPress: addCollege,
+        },
+    };
 
     return (
         <TabScreen
@@ -21,32 +30,12 @@ export function JournalScreen() {
                 <AddAction
                     label="Add College"
                     limitName="colleges"
-                    count={colleges.length}
+                    count={query.data?.length}
                     onPress={addCollege}
                 />
             }
         >
-            {colleges.length > 0 ? (
-                <TabList data={colleges} renderItem={renderCollege} />
-            ) : (
-                <TabScrollView>
-                    {query.isSuccess ? (
-                        <EmptyState
-                            illustration={{ setting: 'town', paletteName: 'sunset' }}
-                            title="No visits yet"
-                            message="Rate each stop of the tour while it’s fresh. Everything stays on your phone."
-                            action={{
-                                title: 'Add College',
-                                label: 'Add College, your first visit',
-                                icon: 'add',
-                                onPress: addCollege,
-                            }}
-                        />
-                    ) : (
-                        <QueryPlaceholder query={query} />
-                    )}
-                </TabScrollView>
-            )}
+            <TabQueryList query={query} renderItem={renderCollege} emptyState={emptyState} />
         </TabScreen>
     );
 }

@@ -1,6 +1,5 @@
-import { EmptyState } from '../../components/EmptyState';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { AddAction, TabList, TabScreen, TabScrollView } from '../../components/TabScreen';
+import { TabQueryList } from '../../components/TabContent';
+import { AddAction, TabScreen } from '../../components/TabScreen';
 import { usePlansQuery, useWishlistQuery } from '../../hooks/queries';
 import { useAddFlow } from '../../hooks/useAddFlow';
 import { useToday } from '../../hooks/useToday';
@@ -14,7 +13,12 @@ export function WishlistScreen() {
     const { addWishlistItem, addPlan } = useAddFlow();
     const { removeItem, startJournal } = useWishlistActions();
     const plannedDates = getPlannedDatesBySchool(usePlansQuery().data ?? [], useToday());
-    const items = query.isSuccess ? query.data : [];
+    const emptyState = {
+        illustration: { setting: 'rural', paletteName: 'spring' },
+        title: 'No saved schools yet',
+        message: 'Keep the schools you want to see in one place, then plan a visit in a tap.',
+        action: { title: 'Find a school', icon: 'search', onPress: addWishlistItem },
+    };
 
     function renderItem({ item }) {
         return (
@@ -35,31 +39,12 @@ export function WishlistScreen() {
                 <AddAction
                     label="Add to Wishlist"
                     limitName="wishlist"
-                    count={items.length}
+                    count={query.data?.length}
                     onPress={addWishlistItem}
                 />
             }
         >
-            {items.length > 0 ? (
-                <TabList data={items} renderItem={renderItem} />
-            ) : (
-                <TabScrollView>
-                    {query.isSuccess ? (
-                        <EmptyState
-                            illustration={{ setting: 'rural', paletteName: 'spring' }}
-                            title="No saved schools yet"
-                            message="Keep the schools you want to see in one place, then plan a visit in a tap."
-                            action={{
-                                title: 'Find a school',
-                                icon: 'search',
-                                onPress: addWishlistItem,
-                            }}
-                        />
-                    ) : (
-                        <QueryPlaceholder query={query} />
-                    )}
-                </TabScrollView>
-            )}
+            <TabQueryList query={query} renderItem={renderItem} emptyState={emptyState} />
         </TabScreen>
     );
 }

@@ -143,5 +143,5 @@ export function PdfExportScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     heading: { justifyContent: 'space-between', marginBottom: -spacing.sm },
-    action: { flexGrow: 1, minWidth: '45%', minHeight: 52 },
+    action: { flexGrow: 1, minWidth: '36%', minHeight: 52 },
 });

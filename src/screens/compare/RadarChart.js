@@ -29,6 +29,7 @@ function Canvas({ radius, children }) {
 
 function Grid({ radius }) {
     const { colors } = useTheme();
+    const gridStroke = { stroke: colors.iconInactive, strokeOpacity: 0.4 };
     return (
         <Canvas radius={radius}>
             {RATINGS.map(ring => (
@@ -39,12 +40,12 @@ function Grid({ radius }) {
                         radius,
                     )}
                     fill="none"
-                    stroke={colors.border}
+                    {...gridStroke}
                 />
             ))}
             {DIMENSIONS.map(({ key }, axisIndex) => {
                 const { x, y } = getRadarPoint(axisIndex, MAX_RATING, radius);
-                return <Line key={key} x1={0} y1={0} x2={x} y2={y} stroke={colors.border} />;
+                return <Line key={key} x1={0} y1={0} x2={x} y2={y} {...gridStroke} />;
             })}
             {/* Ring labels sit between the two lower axes, where no marker can cover them. */}
             {RATINGS.map(ring => (

@@ -1,12 +1,6 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-    useAnimatedStyle,
-    useSharedValue,
-    withSequence,
-    withSpring,
-    withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -18,20 +12,27 @@ import { formatCount } from '../../lib/format';
 import { RATING_LABELS, RATINGS } from '../../lib/prompts';
 import { spacing } from '../../theme/tokens';
 
+/** Keyframes run outside JavaScript, so the spring costs no script time per frame. */
+const SPRING = {
+    animationName: {
+        '0%': { transform: [{ scale: 1 }] },
+        '30%': { transform: [{ scale: 1.3 }] },
+        '65%': { transform: [{ scale: 0.92 }] },
+        '100%': { transform: [{ scale: 1 }] },
+    },
+    animationDuration: 320,
+};
+
 const Star = memo(function Star({ value, label, isFilled, isSelected, onSelect }) {
     const { haptics } = useServices();
-    const scale = useSharedValue(1);
-    const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    const isMotionReduced = useReducedMotion();
+    // A rating that was already stored does not spring when the journal opens.
+    const [wasPressed, setWasPressed] = useState(false);
 
     function selectStar() {
         onSelect(value);
+        setWasPressed(true);
         haptics.playLightImpact();
-        scale.set(
-            withSequence(
-                withTiming(1.3, { duration: 80 }),
-                withSpring(1, { duration: 250, dampingRatio: 0.5 }),
-            ),
-        );
     }
 
     return (
@@ -42,7 +43,9 @@ const Star = memo(function Star({ value, label, isFilled, isSelected, onSelect }
             onPress={selectStar}
             style={styles.star}
         >
-            <Animated.View style={animatedStyle}>
+            <Animated.View
+                style={isSelected && wasPressed && !isMotionReduced ? SPRING : undefined}
+            >
                 <Icon
                     name={isFilled ? 'star' : 'star-outline'}
                     size={32}

@@ -48,7 +48,7 @@ export function VisitHeader({
             <Column gap="sm" style={styles.details}>
                 <Row style={styles.heading}>
                     <Column isFlexible>
-                        <Text role="heading" variant="title">
+                        <Text role="heading" variant="title" isCompact numberOfLines={4}>
                             {college.name}
                         </Text>
                         <Text variant="caption" color="textSecondary">

@@ -39,7 +39,6 @@ export function useSaveBeforeLeaving(autosave) {
     const navigation = useNavigation();
     const { confirm } = useOverlay();
     const runTask = useTask();
-    // A rating is already being written, and each change of this flag re-renders the navigator.
     const shouldHold = useStore(
         autosave,
         state => state.hasUnsavedNote || state.saveError !== null,

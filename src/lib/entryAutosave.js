@@ -6,7 +6,7 @@ import { PROMPT_KEYS } from './prompts';
 const AUTOSAVE_DELAY_MS = 500;
 const AUTOSAVE_MAX_DELAY_MS = 2000;
 
-const SAVED_STATE = { isDirty: false, hasUnsavedNote: false, saveError: null };
+const SAVED_STATE = { hasUnsavedNote: false, saveError: null };
 
 function indexEntries(storedEntries) {
     return Object.fromEntries(
@@ -22,8 +22,9 @@ function indexEntries(storedEntries) {
  * Creates the store of one open visit. It reads storedEntries once and is the source of truth
  * from then on, so no refetch can overwrite an edit.
  *
- * State: `entries` by prompt key; `isDirty` while an edit is unwritten; `hasUnsavedNote` when a
- * note is among those edits; `saveError` from a failed write until the next successful one.
+ * State: `entries` by prompt key; `hasUnsavedNote` from a note edit until it is written;
+ * `saveError` from a failed write until the next successful one. A rating is written at once, so it
+ * has no unsaved state to show.
  *
  * @param {(entries: object[]) => Promise<void>} writeEntries Must apply writes in call order.
  */
@@ -57,7 +58,7 @@ export function createEntryAutosave(storedEntries, writeEntries) {
         const { entries } = store.getState();
         const entry = { ...entries[promptKey], ...changes };
         unsavedEntries.set(promptKey, entry);
-        store.setState({ entries: { ...entries, [promptKey]: entry }, isDirty: true });
+        store.setState({ entries: { ...entries, [promptKey]: entry } });
     }
 
     /** Writes every unsaved entry now, and resolves to false when the write fails. */

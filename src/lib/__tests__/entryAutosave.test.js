@@ -27,13 +27,13 @@ test('writes a note 500 ms after the last edit', async () => {
     expect(writeEntries).toHaveBeenCalledWith([{ promptKey: 'dining', rating: null, note: 'ab' }]);
 });
 
-test('stays dirty when the note changes during a write', async () => {
+test('keeps a note unsaved when it changes during a write', async () => {
     autosave.getState().setNote('dining', 'a');
     const write = autosave.getState().flushEntries();
     autosave.getState().setNote('dining', 'ab');
     await write;
 
-    expect(autosave.getState().isDirty).toBe(true);
+    expect(autosave.getState().hasUnsavedNote).toBe(true);
 });
 
 test('includes a failed entry in the next write', async () => {

@@ -12,9 +12,9 @@ const STATUSES = {
     failed: { text: 'Not saved', icon: 'alert-circle', color: 'error' },
 };
 
-function getStatus({ isDirty, saveError }) {
+function getStatus({ hasUnsavedNote, saveError }) {
     if (saveError) return STATUSES.failed;
-    return isDirty ? STATUSES.saving : STATUSES.saved;
+    return hasUnsavedNote ? STATUSES.saving : STATUSES.saved;
 }
 
 export function SaveStatus({ autosave }) {

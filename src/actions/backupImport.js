@@ -34,6 +34,13 @@ async function stagePhoto(services, { index, data }) {
     return fileName;
 }
 
+/** Stages the photos that chunk completes. Its own frame ensures that none outlives the chunk. */
+async function stageChunk(services, parser, chunk) {
+    const fileNames = [];
+    for (const photo of parser.parseChunk(chunk)) fileNames.push(await stagePhoto(services, photo));
+    return fileNames;
+}
+
 async function streamIntoStaging(services, reader, { signal, onProgress }) {
     if (reader.size > MAX_BACKUP_BYTES) {
         throw new InvalidBackupError(`The file is larger than ${MAX_BACKUP_BYTES / 1e9} GB.`);
@@ -46,9 +53,7 @@ async function streamIntoStaging(services, reader, { signal, onProgress }) {
     while (byteCount < reader.size) {
         const chunk = await reader.readBytes(CHUNK_BYTES);
         if (chunk.length === 0) break;
-        for (const photo of parser.parseChunk(chunk)) {
-            fileNames.push(await stagePhoto(services, photo));
-        }
+        fileNames.push(...(await stageChunk(services, parser, chunk)));
         byteCount += chunk.length;
         onProgress?.(byteCount / reader.size);
         assertNotCancelled(signal);

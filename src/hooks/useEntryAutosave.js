@@ -15,6 +15,7 @@ import { useTask } from './useTask';
 export function useEntryAutosave(collegeId, storedEntries) {
     const services = useServices();
     const queryClient = useQueryClient();
+    const { showError } = useOverlay();
     const [autosave] = useState(() =>
         createEntryAutosave(storedEntries, async entries => {
             await saveEntries(services, collegeId, entries);
@@ -24,17 +25,21 @@ export function useEntryAutosave(collegeId, storedEntries) {
 
     useAppStateListener(() => autosave.getState().flushEntries());
 
-    useEffect(
-        () => () => {
-            autosave.getState().flushEntries();
-        },
-        [autosave],
-    );
+    useEffect(() => {
+        // The screen's own error notice is gone by the time this write settles.
+        async function flushAfterLeaving() {
+            if (await autosave.getState().flushEntries()) return;
+            showError('Couldn’t save your last change', autosave.getState().saveError);
+        }
+        return () => {
+            flushAfterLeaving();
+        };
+    }, [autosave, showError]);
 
     return autosave;
 }
 
-/** Holds navigation away from the screen until its edits are written, and asks if that fails. */
+/** Holds navigation away from the screen while a note or a failed write is unsaved. */
 export function useSaveBeforeLeaving(autosave) {
     const navigation = useNavigation();
     const { confirm } = useOverlay();

@@ -66,6 +66,19 @@ test('a rating whose write finishes after going back reaches the Journal', async
     expect(screen.getByRole('button', { name: /Overall score 4\.0/ })).toBeOnTheScreen();
 });
 
+test('a rating whose write fails after going back is reported', async () => {
+    let failWrite;
+    phone.device.beforeCall = name =>
+        name === 'runAsync' && new Promise((resolve, reject) => (failWrite = reject));
+    await press('Dining: 4 stars', 'radio');
+    await press('Back');
+
+    failWrites(phone.device);
+    await emitEvent(() => failWrite(new Error('disk I/O error')));
+
+    expect(screen.getByText('Couldn’t save your last change')).toBeOnTheScreen();
+});
+
 test('a process death during continuous typing loses at most 2 s of text', async () => {
     for (let length = 1; length <= 50; length += 1) {
         typeText('Dining note', 'x'.repeat(length));

@@ -8,7 +8,8 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
-import { CheckRow } from '../../components/ListRow';
+import { CheckRow, SelectionMark } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { useCompareSelection } from '../../hooks/useCompareSelection';
 import { useOverlay } from '../../hooks/useOverlay';
 import { formatScore } from '../../lib/format';
@@ -24,6 +25,26 @@ function sortSelectedFirst(colleges, seriesIndexes) {
     return sortBy(colleges, college => !(college.id in seriesIndexes));
 }
 
+function CollegeRow({ college, isChecked, onPress }) {
+    const score = formatScore(getOverallScore(college.entries));
+    const accessory = (
+        <>
+            <Text color="textSecondary">{score}</Text>
+            <SelectionMark isSelected={isChecked} />
+        </>
+    );
+    return (
+        <CheckRow
+            title={college.label}
+            label={`${college.label}, ${score}`}
+            accessory={accessory}
+            isChecked={isChecked}
+            onPress={onPress}
+            style={styles.listRow}
+        />
+    );
+}
+
 function CollegeList({ colleges, onClose }) {
     const { seriesIndexes, toggleCollege } = useCompareSelection(colleges);
     const [sortedColleges] = useState(() => sortSelectedFirst(colleges, seriesIndexes));
@@ -31,14 +52,12 @@ function CollegeList({ colleges, onClose }) {
         <>
             <Button title="Done" onPress={onClose} />
             <View>
-                {sortedColleges.map(({ id, label, entries }) => (
-                    <CheckRow
-                        key={id}
-                        title={label}
-                        value={formatScore(getOverallScore(entries))}
-                        isChecked={id in seriesIndexes}
-                        onPress={() => toggleCollege(id)}
-                        style={styles.listRow}
+                {sortedColleges.map(college => (
+                    <CollegeRow
+                        key={college.id}
+                        college={college}
+                        isChecked={college.id in seriesIndexes}
+                        onPress={() => toggleCollege(college.id)}
                     />
                 ))}
             </View>

@@ -3,7 +3,7 @@ import { removeExports } from './exportFiles';
 import { runWithFileLock } from './locks';
 
 /** Opens and migrates the database, and resolves to true. A failure never resets it. */
-export async function openJournal({ database }) {
+export async function openDatabase({ database }) {
     await database.open();
     return true;
 }

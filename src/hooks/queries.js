@@ -12,6 +12,10 @@ import { LOCAL_KEY } from './queryClient';
 import { useServices } from './useServices';
 
 const COLLEGE_LISTS_KEY = 'collegeLists';
+const SETTINGS_KEY = 'settings';
+
+/** For reading and updating the cached settings directly. */
+export const SETTINGS_QUERY_KEY = [LOCAL_KEY, SETTINGS_KEY];
 
 function useLocalQuery(key, read, options) {
     const services = useServices();
@@ -60,7 +64,7 @@ export function useVisitQuery(collegeId) {
 }
 
 export function useSettingsQuery() {
-    return useLocalQuery(['settings'], getSettings);
+    return useLocalQuery([SETTINGS_KEY], getSettings);
 }
 
 export function useSettings() {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { removeTemporaryFiles } from '../actions/launch';
@@ -7,6 +8,7 @@ import { recoverPickedPhotos } from '../actions/photos';
 import { refreshEntitlement } from '../actions/premium';
 import { syncReminders } from '../actions/reminders';
 import { useEntitlementQuery } from './queries';
+import { invalidateLocalQueries } from './queryClient';
 import { useAction } from './useAction';
 import { useAppStateListener } from './useAppStateListener';
 import { useOverlay } from './useOverlay';
@@ -44,13 +46,15 @@ function useEntitlementRefresh() {
 
 function usePhotoRecovery() {
     const navigation = useNavigation();
-    const runAction = useAction();
+    const services = useServices();
+    const queryClient = useQueryClient();
     const { showToast, showError } = useOverlay();
 
     const recoverPhotos = useEffectEvent(async () => {
         try {
-            const recovery = await runAction(recoverPickedPhotos);
+            const recovery = await recoverPickedPhotos(services);
             if (!recovery) return;
+            invalidateLocalQueries(queryClient);
             if (recovery.failures.length > 0) throw recovery.failures[0].error;
             navigation.navigate('Visit', { collegeId: recovery.target.collegeId });
             showToast({ tone: 'success', title: 'Your photo was saved' });

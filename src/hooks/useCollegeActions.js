@@ -26,7 +26,7 @@ export function useCollegeActions({ college, photos }, autosave) {
     const navigation = useNavigation();
     const runAction = useAction();
     const runTask = useTask();
-    const { chooseOption, confirm, pickDate, showToast } = useOverlay();
+    const { chooseOption, confirmDelete, pickDate, showToast } = useOverlay();
 
     async function refreshCollegeFacts() {
         showToast({ title: 'Refreshing facts…' });
@@ -44,12 +44,9 @@ export function useCollegeActions({ college, photos }, autosave) {
     }
 
     async function confirmDeletion() {
-        const isConfirmed = await confirm({
-            icon: 'trash-outline',
+        const isConfirmed = await confirmDelete({
             title: `Delete ${college.name}?`,
             message: `Its ratings, notes and ${formatCount(photos.length, 'photo')} will be deleted. This can’t be undone.`,
-            confirmLabel: 'Delete',
-            isDestructive: true,
         });
         if (!isConfirmed) return;
         await runAction(deleteCollege, college.id);

@@ -2,12 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { updateSettings } from '../actions/settings';
 import { assignSeriesIndexes, MAX_COMPARED_COLLEGES, resolveSelection } from '../lib/comparison';
-import { useSettings } from './queries';
-import { LOCAL_KEY } from './queryClient';
+import { SETTINGS_QUERY_KEY, useSettings } from './queries';
 import { useOverlay } from './useOverlay';
 import { useServices } from './useServices';
-
-const SETTINGS_KEY = [LOCAL_KEY, 'settings'];
 
 function getSelection(settings, colleges) {
     const selectedIds = resolveSelection(settings.compareSelection, colleges);
@@ -26,7 +23,7 @@ export function useCompareSelection(colleges) {
 
     async function toggleCollege(id) {
         // Read from the cache, because a second tap can arrive before the next render.
-        const currentSettings = queryClient.getQueryData(SETTINGS_KEY) ?? settings;
+        const currentSettings = queryClient.getQueryData(SETTINGS_QUERY_KEY) ?? settings;
         const { selectedIds, seriesIndexes } = getSelection(currentSettings, colleges);
         const compareSelection = selectedIds.includes(id)
             ? selectedIds.filter(other => other !== id)
@@ -44,7 +41,7 @@ export function useCompareSelection(colleges) {
             compareSelection,
             compareSeriesIndexes: assignSeriesIndexes(compareSelection, seriesIndexes),
         };
-        queryClient.setQueryData(SETTINGS_KEY, { ...currentSettings, ...changes });
+        queryClient.setQueryData(SETTINGS_QUERY_KEY, { ...currentSettings, ...changes });
         await updateSettings(services, changes).catch(error =>
             showError('Couldn’t save your selection', error),
         );

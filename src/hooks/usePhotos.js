@@ -13,16 +13,13 @@ export function usePhotoUri(fileName) {
 export function useDeletePhoto() {
     const runAction = useAction();
     const runTask = useTask();
-    const { confirm } = useOverlay();
+    const { confirmDelete } = useOverlay();
 
     return photo =>
         runTask('Couldn’t delete the photo', async () => {
-            const isConfirmed = await confirm({
-                icon: 'trash-outline',
+            const isConfirmed = await confirmDelete({
                 title: 'Delete this photo?',
                 message: 'It will be removed from your journal. This can’t be undone.',
-                confirmLabel: 'Delete',
-                isDestructive: true,
             });
             if (isConfirmed) await runAction(deletePhoto, photo);
         });

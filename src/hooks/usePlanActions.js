@@ -20,7 +20,7 @@ export function usePlanActions() {
     const runTask = useTask();
     const explainPermission = usePermissionSheet();
     const confirmAddition = useDuplicateCheck();
-    const { chooseOption, confirm, showError, showToast } = useOverlay();
+    const { chooseOption, confirmDelete, showError, showToast } = useOverlay();
 
     async function addToCalendar(plan) {
         try {
@@ -33,12 +33,9 @@ export function usePlanActions() {
     }
 
     async function confirmDeletion(plan) {
-        const isConfirmed = await confirm({
-            icon: 'trash-outline',
+        const isConfirmed = await confirmDelete({
             title: 'Delete this plan?',
             message: `Your planned visit to ${plan.name} and its reminders will be deleted.`,
-            confirmLabel: 'Delete',
-            isDestructive: true,
         });
         if (isConfirmed) await runAction(deletePlan, plan.id);
     }

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { openJournal } from '../actions/launch';
+import { openDatabase } from '../actions/launch';
 import { useEntitlementQuery, useSettings, useSettingsQuery } from './queries';
 import { useServices } from './useServices';
 
@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 export function useStartup(areFontsSettled) {
     const services = useServices();
     const queryClient = useQueryClient();
-    const journalQuery = useQuery({ queryKey: ['startup'], queryFn: () => openJournal(services) });
+    const journalQuery = useQuery({ queryKey: ['startup'], queryFn: () => openDatabase(services) });
     const entitlementQuery = useEntitlementQuery();
     const settingsQuery = useSettingsQuery();
     const { appearance } = useSettings();

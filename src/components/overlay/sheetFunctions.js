@@ -22,6 +22,13 @@ export function createSheetFunctions(openSheet) {
         /** Shows Content, a component that receives the options and onClose(result). */
         showSheet,
         confirm: options => showSheet(ConfirmContent, options),
+        confirmDelete: options =>
+            showSheet(ConfirmContent, {
+                icon: 'trash-outline',
+                confirmLabel: 'Delete',
+                isDestructive: true,
+                ...options,
+            }),
         chooseOption: options => showSheet(OptionsContent, options),
         pickDate: options => showSheet(DateContent, options),
         pickTime: options => showSheet(TimeContent, options),
